@@ -1,0 +1,155 @@
+import { z } from 'zod';
+import { boundsSchema, latitudeSchema, longitudeSchema } from '../geo/coordinates';
+
+export const ALLERGENS = [
+  'milk',
+  'eggs',
+  'fish',
+  'shellfish',
+  'tree-nuts',
+  'peanuts',
+  'wheat',
+  'gluten',
+  'soy',
+  'sesame',
+] as const;
+export const DIET_TAGS = ['vegetarian', 'vegan', 'halal', 'kosher'] as const;
+
+const text = z.string().trim();
+const requiredText = text.min(1);
+const date = text.pipe(z.iso.date());
+const time = text.regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/).overwrite((value) => value.padStart(5, '0'));
+const weekday = z.int().min(0).max(6);
+const amount = z.number().nonnegative();
+const httpUrl = text.regex(/^https?:\/\/\S+$/i);
+const position = { lat: latitudeSchema, lon: longitudeSchema };
+const schedule = { weekday, validFrom: date, validTo: date.nullish() };
+
+const metaSchema = z.object({
+  version: z.int().nonnegative(),
+  publishedAt: text.pipe(z.iso.datetime({ offset: true })),
+  schoolYear: text.regex(/^\d{4}-\d{2}$/),
+  schoolYearStart: date.nullish(),
+});
+
+const campusSchema = z.object({
+  name: requiredText,
+  town: requiredText,
+  timeZone: requiredText,
+  ...position,
+  bounds: boundsSchema,
+});
+
+const hallSchema = z.object({
+  id: requiredText,
+  name: requiredText,
+  area: text,
+  ...position,
+  phone: text.nullish(),
+  addressText: text,
+  priceNote: text,
+  sortOrder: z.int(),
+  buildingId: requiredText.nullish(),
+  prices: z.array(z.object({ label: requiredText, price: amount })).nullish(),
+});
+
+const hoursRuleSchema = z.object({
+  id: requiredText,
+  hallId: requiredText,
+  ...schedule,
+  opens: time,
+  closes: time,
+  closedNote: text.nullish(),
+  label: text.nullish(),
+});
+
+const menuItemSchema = z.object({
+  id: requiredText,
+  hallId: requiredText,
+  category: requiredText,
+  name: requiredText,
+  price: amount.nullish(),
+  servingText: text,
+  calories: amount.nullish(),
+  fatG: amount.nullish(),
+  satFatG: amount.nullish(),
+  carbsG: amount.nullish(),
+  sugarG: amount.nullish(),
+  proteinG: amount.nullish(),
+  sodiumMg: amount.nullish(),
+  allergens: z.array(z.enum(ALLERGENS)).nullish(),
+  dietTags: z.array(z.enum(DIET_TAGS)).nullish(),
+});
+
+const menuSchema = z.object({
+  id: requiredText,
+  hallId: requiredText,
+  label: requiredText,
+  ...schedule,
+  itemIds: z.array(z.string()),
+});
+
+const buildingSchema = z.object({
+  id: requiredText,
+  name: requiredText,
+  abbrev: text.nullish(),
+  category: requiredText,
+  ...position,
+  entranceLat: latitudeSchema.nullish(),
+  entranceLon: longitudeSchema.nullish(),
+  aliases: z.array(requiredText).nullish(),
+  addressText: text.nullish(),
+  entrances: z.array(z.object({ ...position, stepFree: z.boolean().nullish() })).nullish(),
+});
+
+const contactSchema = z.object({
+  id: requiredText,
+  group: requiredText,
+  name: requiredText,
+  phone: requiredText,
+  note: text.nullish(),
+  url: httpUrl.nullish(),
+  emergency: z.boolean(),
+});
+
+const calendarEventSchema = z.object({
+  id: requiredText,
+  title: requiredText,
+  startDate: date,
+  endDate: date.nullish(),
+  termLabel: text,
+});
+
+const feedAccountSchema = z.object({
+  handle: requiredText,
+  displayName: requiredText,
+  feedUrl: httpUrl.nullish(),
+});
+
+/** The shape of `content.json`. In an optional field, `null` means the same as absent. */
+export const contentSchema = z.object({
+  meta: metaSchema,
+  campus: campusSchema,
+  halls: z.array(hallSchema),
+  hoursRules: z.array(hoursRuleSchema),
+  menuItems: z.array(menuItemSchema),
+  menus: z.array(menuSchema).nullish(),
+  buildings: z.array(buildingSchema),
+  contacts: z.array(contactSchema),
+  calendarEvents: z.array(calendarEventSchema),
+  feedAccounts: z.array(feedAccountSchema),
+});
+
+export type Allergen = (typeof ALLERGENS)[number];
+export type DietTag = (typeof DIET_TAGS)[number];
+export type Content = z.infer<typeof contentSchema>;
+export type ContentMeta = z.infer<typeof metaSchema>;
+export type Campus = z.infer<typeof campusSchema>;
+export type Hall = z.infer<typeof hallSchema>;
+export type HoursRule = z.infer<typeof hoursRuleSchema>;
+export type MenuItem = z.infer<typeof menuItemSchema>;
+export type Menu = z.infer<typeof menuSchema>;
+export type Building = z.infer<typeof buildingSchema>;
+export type Contact = z.infer<typeof contactSchema>;
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+export type FeedAccount = z.infer<typeof feedAccountSchema>;

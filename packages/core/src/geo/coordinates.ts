@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const boundsSchema = z.object({
+  south: latitudeSchema,
+  west: longitudeSchema,
+  north: latitudeSchema,
+  east: longitudeSchema,
+});
+
+export type Bounds = z.infer<typeof boundsSchema>;
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export function isInsideBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}
+
+/** Returns the great-circle distance in meters. */
+export function getDistanceM(from: Coordinates, to: Coordinates): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + cosineProduct * longitudeTerm)));
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+// Vitest runs every *.test.ts file. Jest runs the *.test.tsx files, which need React Native's presets.
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{apps,packages,dev,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/e2e/**'],
+          setupFiles: ['test/support/seed-property-tests.ts'],
+          testTimeout: 30_000,
+          hookTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: 'e2e',
+          include: ['test/e2e/**/*.test.ts'],
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+        },
+      },
+    ],
+  },
+});
