@@ -1,0 +1,73 @@
+import { existsSync } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { OsmData } from '@campus-helper/core/osm/osm-data';
+import { parseOsmPbf } from './parse-osm-pbf';
+import { parseOsmXml } from './parse-osm-xml';
+
+const BYTES_PER_MB = 1024 * 1024;
+
+const MAP_FORMATS = [
+  { fileName: 'map.osm.pbf', name: 'OpenStreetMap PBF', maxSizeMb: 16, parseBytes: parseOsmPbf },
+  { fileName: 'map.osm', name: 'OpenStreetMap XML', maxSizeMb: 128, parseBytes: parseOsmXml },
+];
+
+export const MAP_FILE_NAMES = MAP_FORMATS.map(({ fileName }) => fileName);
+
+export interface MapFile {
+  path: string;
+  bytes: Buffer;
+  format: (typeof MAP_FORMATS)[number];
+}
+
+/** The message names the file and the cause, and is meant for the content maintainer. */
+export class MapFileError extends Error {
+  override name = 'MapFileError';
+}
+
+/** Loads `map.osm.pbf` or `map.osm` from `campusDirectory`. Rejects with a `MapFileError`. */
+export async function loadOsm(campusDirectory: string): Promise<OsmData> {
+  return parseMapFile(await readMapFile(campusDirectory));
+}
+
+export async function readMapFile(campusDirectory: string): Promise<MapFile> {
+  const [format, otherFormat] = MAP_FORMATS.filter(({ fileName }) => existsSync(join(campusDirectory, fileName)));
+  if (!format) {
+    throw new MapFileError(`${campusDirectory}: no map file found; expected ${MAP_FILE_NAMES.join(' or ')}`);
+  }
+  if (otherFormat) {
+    throw new MapFileError(`${campusDirectory}: found both ${MAP_FILE_NAMES.join(' and ')}; remove the outdated one`);
+  }
+
+  const path = join(campusDirectory, format.fileName);
+  try {
+    const { size } = await stat(path);
+    if (size === 0) throw new Error('the file is empty');
+    if (size > format.maxSizeMb * BYTES_PER_MB) {
+      const sizeMb = Math.ceil(size / BYTES_PER_MB);
+      throw new Error(`the file has ${sizeMb} MB and the limit is ${format.maxSizeMb} MB; export a smaller area`);
+    }
+    return { path, format, bytes: await readFile(path) };
+  } catch (cause) {
+    throw new MapFileError(`${path}: ${describeCause(cause)}`, { cause });
+  }
+}
+
+export async function parseMapFile({ path, format, bytes }: MapFile): Promise<OsmData> {
+  let osm: OsmData;
+  try {
+    osm = await format.parseBytes(bytes);
+  } catch (cause) {
+    throw new MapFileError(`${path}: truncated or invalid ${format.name}: ${describeCause(cause)}`, { cause });
+  }
+  // A PBF file that ends between two blocks parses without an error, but its ways come after all its nodes.
+  if (osm.nodes.size === 0 || osm.ways.length === 0) {
+    const counts = `${osm.nodes.size} nodes and ${osm.ways.length} ways`;
+    throw new MapFileError(`${path}: found ${counts}, but a map needs both; the file is truncated or is not a map`);
+  }
+  return osm;
+}
+
+function describeCause(cause: unknown): string {
+  return cause instanceof Error ? cause.message : String(cause);
+}

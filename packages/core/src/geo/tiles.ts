@@ -1,0 +1,37 @@
+import type { Bounds, Coordinates } from './coordinates';
+
+/** Web Mercator ends at this latitude, where the world is square. */
+const MAX_LATITUDE = 85.051_128_78;
+
+/** A tile of the standard z/x/y grid. */
+export interface TileCoordinates {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** Projects to Web Mercator. `x` runs from 0 (west) to 1 (east), and `y` from 0 (north) to 1 (south). */
+export function projectToWorld({ lat, lon }: Coordinates): { x: number; y: number } {
+  const latitudeRadians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin(latitudeRadians)) / (2 * Math.PI) };
+}
+
+export function getTileAt(coordinates: Coordinates, z: number): TileCoordinates {
+  const tilesPerSide = 2 ** z;
+  const getIndex = (fraction: number) => Math.max(0, Math.min(tilesPerSide - 1, Math.floor(fraction * tilesPerSide)));
+  const { x, y } = projectToWorld(coordinates);
+  return { z, x: getIndex(x), y: getIndex(y) };
+}
+
+/** Lists the tiles that cover `bounds` at each zoom from `minZoom` through `maxZoom`, lowest zoom first. */
+export function listTiles(bounds: Bounds, minZoom: number, maxZoom: number): TileCoordinates[] {
+  const tiles: TileCoordinates[] = [];
+  for (let z = minZoom; z <= maxZoom; z++) {
+    const northWest = getTileAt({ lat: bounds.north, lon: bounds.west }, z);
+    const southEast = getTileAt({ lat: bounds.south, lon: bounds.east }, z);
+    for (let x = northWest.x; x <= southEast.x; x++) {
+      for (let y = northWest.y; y <= southEast.y; y++) tiles.push({ z, x, y });
+    }
+  }
+  return tiles;
+}
