@@ -1,0 +1,8 @@
+import { parseConfig } from '../../apps/server/src/config';
+import { runServerProcess } from '../../apps/server/src/run-server-process';
+import { startServer } from '../../apps/server/src/start-server';
+
+await runServerProcess(() => {
+  const config = parseConfig({ ...process.env, CAMPUS_DIRECTORY: process.env.CAMPUS_DIRECTORY || 'dev/sample-campus' });
+  return startServer(config);
+});
