@@ -1,0 +1,17 @@
+import { getWeekday } from '../time/iso-date';
+
+/** The fields that hours rules and menus share. Both ends of the range are inclusive. */
+export interface Schedule {
+  weekday: number;
+  validFrom: string;
+  validTo?: string | null;
+}
+
+/** Returns the predicate for one date: `menus.filter(appliesToDate('2026-12-02'))`. */
+export function appliesToDate(date: string): (schedule: Schedule) => boolean {
+  const weekday = getWeekday(date);
+  return (schedule) =>
+    schedule.weekday === weekday &&
+    schedule.validFrom <= date &&
+    (schedule.validTo == null || date <= schedule.validTo);
+}
