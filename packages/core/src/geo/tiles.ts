@@ -16,6 +16,10 @@ export function projectToWorld({ lat, lon }: Coordinates): { x: number; y: numbe
   return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin(latitudeRadians)) / (2 * Math.PI) };
 }
 
+export function unprojectFromWorld({ x, y }: { x: number; y: number }): Coordinates {
+  return { lat: (Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI, lon: (x - 0.5) * 360 };
+}
+
 export function getTileAt(coordinates: Coordinates, z: number): TileCoordinates {
   const tilesPerSide = 2 ** z;
   const getIndex = (fraction: number) => Math.max(0, Math.min(tilesPerSide - 1, Math.floor(fraction * tilesPerSide)));
@@ -27,11 +31,20 @@ export function getTileAt(coordinates: Coordinates, z: number): TileCoordinates 
 export function listTiles(bounds: Bounds, minZoom: number, maxZoom: number): TileCoordinates[] {
   const tiles: TileCoordinates[] = [];
   for (let z = minZoom; z <= maxZoom; z++) {
-    const northWest = getTileAt({ lat: bounds.north, lon: bounds.west }, z);
-    const southEast = getTileAt({ lat: bounds.south, lon: bounds.east }, z);
+    const { northWest, southEast } = getCornerTiles(bounds, z);
     for (let x = northWest.x; x <= southEast.x; x++) {
       for (let y = northWest.y; y <= southEast.y; y++) tiles.push({ z, x, y });
     }
   }
   return tiles;
+}
+
+/** Counts the tiles that cover `bounds` at zoom `z`, without listing them. */
+export function countTiles(bounds: Bounds, z: number): number {
+  const { northWest, southEast } = getCornerTiles(bounds, z);
+  return (southEast.x - northWest.x + 1) * (southEast.y - northWest.y + 1);
+}
+
+function getCornerTiles({ south, west, north, east }: Bounds, z: number) {
+  return { northWest: getTileAt({ lat: north, lon: west }, z), southEast: getTileAt({ lat: south, lon: east }, z) };
 }

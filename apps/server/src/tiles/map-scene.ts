@@ -1,0 +1,34 @@
+import type { Building } from '@campus-helper/core/content/schema';
+import { projectToWorld } from '@campus-helper/core/geo/tiles';
+import type { AreaFeature, MapFeatures } from '../map/map-features';
+import type { Point } from '../map/plane-geometry';
+
+export interface SceneBuilding {
+  name: string;
+  position: Point;
+  /** Zero when the map file has no footprint for the building. */
+  footprintSize: number;
+}
+
+/** Everything that tiles show, in world coordinates. It is plain data, so that it can be posted to a worker. */
+export interface MapScene extends MapFeatures {
+  /** The directory's buildings, largest footprint first. */
+  buildings: SceneBuilding[];
+}
+
+export function createScene(
+  features: MapFeatures,
+  buildings: Building[],
+  footprintsById: Map<string, AreaFeature>,
+): MapScene {
+  return {
+    ...features,
+    buildings: buildings
+      .map((building) => ({
+        name: building.name,
+        position: projectToWorld(building),
+        footprintSize: footprintsById.get(building.id)?.size ?? 0,
+      }))
+      .sort((first, second) => second.footprintSize - first.footprintSize),
+  };
+}
