@@ -16,26 +16,28 @@ export const ALLERGENS = [
 export const DIET_TAGS = ['vegetarian', 'vegan', 'halal', 'kosher'] as const;
 
 const text = z.string().trim();
-const requiredText = text.min(1);
-const date = text.pipe(z.iso.date());
-const time = text.regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/).overwrite((value) => value.padStart(5, '0'));
-const weekday = z.int().min(0).max(6);
-const amount = z.number().nonnegative();
-const httpUrl = text.regex(/^https?:\/\/\S+$/i);
+const requiredText = text.min(1, 'must not be empty');
+const date = text.pipe(z.iso.date('must be a date written YYYY-MM-DD'));
+const time = text
+  .regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/, 'must be a 24-hour time written HH:mm')
+  .overwrite((value) => value.padStart(5, '0'));
+const weekday = z.int().min(0).max(6).describe('0 is Sunday and 6 is Saturday.');
+const amount = z.number().nonnegative('must not be negative');
+const httpUrl = text.regex(/^https?:\/\/\S+$/i, 'must be an HTTP(S) URL');
 const position = { lat: latitudeSchema, lon: longitudeSchema };
 const schedule = { weekday, validFrom: date, validTo: date.nullish() };
 
 const metaSchema = z.object({
-  version: z.int().nonnegative(),
-  publishedAt: text.pipe(z.iso.datetime({ offset: true })),
-  schoolYear: text.regex(/^\d{4}-\d{2}$/),
+  version: z.int().nonnegative().describe('Raise it with every change.'),
+  publishedAt: text.pipe(z.iso.datetime({ offset: true, error: 'must be a time such as 2026-08-01T12:00:00Z' })),
+  schoolYear: text.regex(/^\d{4}-\d{2}$/, 'must be written like 2026-27'),
   schoolYearStart: date.nullish(),
 });
 
 const campusSchema = z.object({
   name: requiredText,
   town: requiredText,
-  timeZone: requiredText,
+  timeZone: requiredText.describe('An IANA name, such as America/New_York.'),
   ...position,
   bounds: boundsSchema,
 });
@@ -58,9 +60,9 @@ const hoursRuleSchema = z.object({
   hallId: requiredText,
   ...schedule,
   opens: time,
-  closes: time,
-  closedNote: text.nullish(),
-  label: text.nullish(),
+  closes: time.describe('A time before opens is on the next day; the same time means 24 hours.'),
+  closedNote: text.nullish().describe("Cancels the date's periods, or only those of this rule's label."),
+  label: text.nullish().describe('A meal period or a venue inside the hall.'),
 });
 
 const menuItemSchema = z.object({
@@ -77,8 +79,11 @@ const menuItemSchema = z.object({
   sugarG: amount.nullish(),
   proteinG: amount.nullish(),
   sodiumMg: amount.nullish(),
-  allergens: z.array(z.enum(ALLERGENS)).nullish(),
-  dietTags: z.array(z.enum(DIET_TAGS)).nullish(),
+  allergens: z
+    .array(text.pipe(z.enum(ALLERGENS)))
+    .nullish()
+    .describe('Absent means unknown; [] means none is declared.'),
+  dietTags: z.array(text.pipe(z.enum(DIET_TAGS))).nullish(),
 });
 
 const menuSchema = z.object({
@@ -86,7 +91,7 @@ const menuSchema = z.object({
   hallId: requiredText,
   label: requiredText,
   ...schedule,
-  itemIds: z.array(z.string()),
+  itemIds: z.array(text),
 });
 
 const buildingSchema = z.object({
@@ -106,7 +111,7 @@ const contactSchema = z.object({
   id: requiredText,
   group: requiredText,
   name: requiredText,
-  phone: requiredText,
+  phone: requiredText.describe('E.164, such as +18145550111, or a short code such as 911.'),
   note: text.nullish(),
   url: httpUrl.nullish(),
   emergency: z.boolean(),
@@ -123,7 +128,7 @@ const calendarEventSchema = z.object({
 const feedAccountSchema = z.object({
   handle: requiredText,
   displayName: requiredText,
-  feedUrl: httpUrl.nullish(),
+  feedUrl: httpUrl.nullish().describe('An RSS or Atom feed that is read instead of X.'),
 });
 
 /** The shape of `content.json`. In an optional field, `null` means the same as absent. */

@@ -1,4 +1,4 @@
-import { getWeekday } from '../time/iso-date';
+import { countDaysBetween, getWeekday } from '../time/iso-date';
 
 /** The fields that hours rules and menus share. Both ends of the range are inclusive. */
 export interface Schedule {
@@ -14,4 +14,10 @@ export function appliesToDate(date: string): (schedule: Schedule) => boolean {
     schedule.weekday === weekday &&
     schedule.validFrom <= date &&
     (schedule.validTo == null || date <= schedule.validTo);
+}
+
+/** Returns false for a range that does not contain the schedule's weekday. */
+export function matchesAnyDate({ weekday, validFrom, validTo }: Schedule): boolean {
+  const daysUntilWeekday = (weekday - getWeekday(validFrom) + 7) % 7;
+  return validTo == null || daysUntilWeekday <= countDaysBetween(validFrom, validTo);
 }
