@@ -1,0 +1,75 @@
+import type { EntranceAccess } from '../api/route';
+import { createLineIndex } from '../geo/line-index';
+import { getLineLengthM, getPlaneDistanceM, getPoint, interpolatePosition, type Position } from '../geo/plane';
+import { isOpen, type Edge, type Entrance, type Graph, type GraphBuilding, type Profile } from './graph';
+
+/** Farther than this from every path, a route would not help. */
+const MAX_GAP_M = 1000;
+/** When the nearest path has steps, a step-free one may be this much farther away; beyond that there is no route. */
+const MAX_STEP_FREE_EXTRA_GAP_M = 30;
+/** An entrance counts as step-free only when a step-free path comes about as close to it as any other path. */
+const MAX_ENTRANCE_EXTRA_GAP_M = 5;
+const ACCESS_BY_PREFERENCE: EntranceAccess[] = ['step-free', 'unknown', 'steps'];
+
+const PROFILES_WITH_STAIRS: Partial<Record<Profile, Profile>> = { 'walk-step-free': 'walk', 'bike-step-free': 'bike' };
+
+/** The point of a profile's network at which a route starts or ends. */
+export interface Snap {
+  edge: Edge;
+  /** `position` lies between `edge.points[segmentIndex]` and the next point. */
+  segmentIndex: number;
+  position: Position;
+  /** Along the edge, from its `fromNode`. */
+  offsetM: number;
+  /** The requested position or the entrance. */
+  requested: Position;
+  /** From `requested` to `position`. */
+  gapM: number;
+  access: EntranceAccess;
+}
+
+export interface Snapper {
+  /** Returns one candidate, or none when the network does not come near. */
+  snapPosition(position: Position, profile: Profile): Snap[];
+  /** Returns one candidate for each entrance that suits the profile. */
+  snapBuilding(building: GraphBuilding, profile: Profile): Snap[];
+}
+
+export function createSnapper({ plane, edges }: Graph): Snapper {
+  const edgeIndex = createLineIndex(plane, edges);
+
+  function findNearestEdge(position: Position, profile: Profile) {
+    return edgeIndex.findNearest(position, MAX_GAP_M, (edge) => isOpen(edge.type.traversals[profile]));
+  }
+
+  function snapEntrance({ position: requested, access }: Entrance, profile: Profile): Snap[] {
+    const match = findNearestEdge(requested, profile);
+    if (!match) return [];
+    const { item: edge, segmentIndex, fraction, distanceM: gapM } = match;
+
+    const profileWithStairs = PROFILES_WITH_STAIRS[profile];
+    const extraGapM = profileWithStairs ? gapM - (findNearestEdge(requested, profileWithStairs)?.distanceM ?? gapM) : 0;
+    if (extraGapM > MAX_STEP_FREE_EXTRA_GAP_M) return [];
+
+    const segmentStart = getPoint(edge.points, segmentIndex);
+    const position = interpolatePosition(segmentStart, getPoint(edge.points, segmentIndex + 1), fraction);
+    const segmentOffsetM = getLineLengthM(plane, edge.points.slice(0, segmentIndex + 1));
+    const offsetM = Math.min(edge.lengthM, segmentOffsetM + getPlaneDistanceM(plane, segmentStart, position));
+    const isApproachDoubtful = access === 'step-free' && extraGapM > MAX_ENTRANCE_EXTRA_GAP_M;
+    return [
+      { edge, segmentIndex, position, offsetM, requested, gapM, access: isApproachDoubtful ? 'unknown' : access },
+    ];
+  }
+
+  const snapPosition = (position: Position, profile: Profile) => snapEntrance({ position, access: 'unknown' }, profile);
+
+  function snapBuilding({ position, entrances }: GraphBuilding, profile: Profile): Snap[] {
+    if (entrances.length === 0) return snapPosition(position, profile);
+    const snaps = entrances.flatMap((entrance) => snapEntrance(entrance, profile));
+    if (!PROFILES_WITH_STAIRS[profile]) return snaps;
+    const bestAccess = ACCESS_BY_PREFERENCE.find((access) => snaps.some((snap) => snap.access === access));
+    return snaps.filter((snap) => snap.access === bestAccess);
+  }
+
+  return { snapPosition, snapBuilding };
+}
