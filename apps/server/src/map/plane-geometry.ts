@@ -18,6 +18,10 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
+export function scalePoint({ x, y }: Point, factor: number): Point {
+  return { x: x * factor, y: y * factor };
+}
+
 export function listEdges(points: Point[]): [Point, Point][] {
   return points.slice(1).map((point, index) => [points[index] ?? point, point]);
 }
@@ -39,6 +43,10 @@ export function createBoxAround({ x, y }: Point, width: number, height = width):
 
 export function padBox({ minX, minY, maxX, maxY }: Box, padding: number): Box {
   return { minX: minX - padding, minY: minY - padding, maxX: maxX + padding, maxY: maxY + padding };
+}
+
+export function scaleBox({ minX, minY, maxX, maxY }: Box, factor: number): Box {
+  return { minX: minX * factor, minY: minY * factor, maxX: maxX * factor, maxY: maxY * factor };
 }
 
 export function doBoxesIntersect(first: Box, second: Box): boolean {

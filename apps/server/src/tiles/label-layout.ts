@@ -1,3 +1,4 @@
+import { MARKER_SIZE, MIN_MARKER_ZOOM } from '@campus-helper/core/api/map';
 import RBush from 'rbush';
 import type { AreaKind, LineKind } from '../map/feature-kinds';
 import { joinTouchingLines } from '../map/join-lines';
@@ -8,20 +9,17 @@ import {
   getDistance,
   isInsideRing,
   padBox,
+  scalePoint,
   type Box,
   type Point,
 } from '../map/plane-geometry';
-import { scalePoint, type Label, type MeasureText } from './label';
+import type { Label, MeasureText } from './label';
 import type { MapScene, SceneBuilding } from './map-scene';
 import { getWorldSize, TEXT_STYLES, type TextStyleName } from './map-style';
 import { createPointLabel, wrapName } from './point-labels';
 import { listRoadLabels } from './road-labels';
 
-/** The app draws a dot of at most this size at each building's position. */
-const MARKER_SIZE = 8;
 const MARKER_GAP = 1;
-/** From this zoom on, labels keep clear of every marker. Below it, markers leave no room for a name. */
-const MIN_MARKER_ZOOM = 16;
 /** From this zoom on, every building is a candidate. Below it, only large ones with short names are. */
 const DETAIL_ZOOM = 17;
 const MAX_OVERVIEW_LINE_COUNT = 2;

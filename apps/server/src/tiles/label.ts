@@ -16,7 +16,3 @@ export interface Label {
 }
 
 export type MeasureText = (text: string, style: TextStyleName) => number;
-
-export function scalePoint({ x, y }: Point, factor: number): Point {
-  return { x: x * factor, y: y * factor };
-}

@@ -1,7 +1,7 @@
 import type { Building } from '@campus-helper/core/content/schema';
 import { projectToWorld } from '@campus-helper/core/geo/tiles';
 import type { AreaFeature, MapFeatures } from '../map/map-features';
-import type { Point } from '../map/plane-geometry';
+import { getBoundingBox, type Box, type Point } from '../map/plane-geometry';
 
 export interface SceneBuilding {
   name: string;
@@ -31,4 +31,12 @@ export function createScene(
       }))
       .sort((first, second) => second.footprintSize - first.footprintSize),
   };
+}
+
+export function getSceneExtent({ areas, lines, buildings }: MapScene): Box {
+  return getBoundingBox([
+    ...areas.flatMap(({ outline }) => outline),
+    ...lines.flatMap(({ points }) => points),
+    ...buildings.map(({ position }) => position),
+  ]);
 }

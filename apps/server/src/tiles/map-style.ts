@@ -1,5 +1,7 @@
 import type { MapTheme } from '@campus-helper/core/api/map';
+import type { TileCoordinates } from '@campus-helper/core/geo/tiles';
 import type { AreaKind, LineKind } from '../map/feature-kinds';
+import { padBox, type Box } from '../map/plane-geometry';
 
 // Lengths in this directory are in points, as on the phone's screen, unless their name says otherwise.
 
@@ -139,6 +141,15 @@ export function getLineWidth({ width, extraWidth = 0 }: LineLayer, zoom: number)
 /** Returns the side of the whole world at `zoom`, which converts world coordinates to points. */
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
+}
+
+/** Returns the tile and `margin` points around it, in world coordinates. */
+export function getTileBox({ z, x, y }: TileCoordinates, margin: number): Box {
+  const size = 1 / 2 ** z;
+  return padBox(
+    { minX: x * size, minY: y * size, maxX: (x + 1) * size, maxY: (y + 1) * size },
+    margin / getWorldSize(z),
+  );
 }
 
 /** Part of `mapVersion`. Raise `revision` with every change to the look of tiles that these tables do not show. */

@@ -2,7 +2,7 @@ import type { ThemedTile } from '@campus-helper/core/api/map';
 import { createCanvas } from '@napi-rs/canvas';
 import RBush from 'rbush';
 import type { AreaFeature, LineFeature } from '../map/map-features';
-import { doBoxesIntersect, getBoundingBox, padBox, type Box, type Point } from '../map/plane-geometry';
+import { doBoxesIntersect, getBoundingBox, scaleBox, type Box, type Point } from '../map/plane-geometry';
 import { loadFonts } from './fonts';
 import type { Label } from './label';
 import { layOutLabels } from './label-layout';
@@ -11,6 +11,7 @@ import {
   AREA_OUTLINES,
   COLORS,
   getLineWidth,
+  getTileBox,
   getWorldSize,
   LAYERS,
   TEXT_STYLES,
@@ -46,7 +47,7 @@ export class TilePainter {
     context.fillStyle = COLORS[tile.theme].land;
     context.fillRect(0, 0, TILE_SIZE, TILE_SIZE);
 
-    const worldBox = getTileBox(tile, 1 / getWorldSize(tile.z));
+    const worldBox = getTileBox(tile, TILE_MARGIN);
     const areas = this.areaIndex.search(worldBox).sort((first, second) => first.order - second.order);
     const lines = this.lineIndex.search(worldBox).map(({ line }) => line);
     for (const layer of LAYERS) {
@@ -57,7 +58,7 @@ export class TilePainter {
       }
     }
 
-    const tileBox = getTileBox(tile, 1);
+    const tileBox = scaleBox(worldBox, getWorldSize(tile.z));
     for (const label of this.getLabels(tile.z)) {
       if (label.runs.some(({ box }) => doBoxesIntersect(box, tileBox))) this.paintLabel(label, tile);
     }
@@ -129,10 +130,4 @@ export class TilePainter {
       });
     }
   }
-}
-
-/** Returns the tile with its margin, in points multiplied by `scale`. */
-function getTileBox({ x, y }: ThemedTile, scale: number): Box {
-  const size = TILE_SIZE * scale;
-  return padBox({ minX: x * size, minY: y * size, maxX: (x + 1) * size, maxY: (y + 1) * size }, TILE_MARGIN * scale);
 }
