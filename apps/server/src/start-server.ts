@@ -2,6 +2,8 @@ import { registerContentRoute } from './content/content-route';
 import { openContentStore } from './content/content-store';
 import type { Config } from './config';
 import { createServer } from './create-server';
+import { registerMapRoutes } from './map/map-routes';
+import { openMapStore } from './map/map-store';
 
 export interface RunningServer {
   url: string;
@@ -18,10 +20,15 @@ export async function startServer(config: Config): Promise<RunningServer> {
 
     registerContentRoute(server, contentStore);
 
+    const mapStore = await openMapStore(config.campusDirectory, contentStore, server.log);
+    server.addHook('onClose', () => mapStore.close());
+    registerMapRoutes(server, mapStore);
+
     server.get('/health', { config: { rateLimit: false } }, (_request, reply) =>
       reply.header('cache-control', 'no-store').send({
         status: 'ok',
         content: contentStore.getStatus(),
+        map: mapStore.getStatus(),
       }),
     );
 
