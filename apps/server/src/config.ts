@@ -4,7 +4,7 @@ import { z } from 'zod';
 const REPOSITORY_ROOT = resolve(import.meta.dirname, '../../..');
 
 /** One NAT address can carry a whole campus at a class change. */
-const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 30_000;
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 

@@ -2,7 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { createStaticBody, sendStaticBody } from '../static-body';
 import type { ContentStore } from './content-store';
 
-export function registerContentRoute(server: FastifyInstance, contentStore: ContentStore): void {
+export function registerContentRoute(
+  server: FastifyInstance,
+  contentStore: Pick<ContentStore, 'getContent' | 'subscribe'>,
+): void {
   let body = createStaticBody(JSON.stringify(contentStore.getContent()));
   contentStore.subscribe((content) => {
     body = createStaticBody(JSON.stringify(content));

@@ -43,7 +43,7 @@ function checkValue(schema: z.core.$ZodType, value: unknown, path: string, probl
     return checkValue(schema.unwrap(), value, path, problems);
   }
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
-    return value.map((element, index) => checkValue(schema.element, element, `${path}[${index}]`, problems));
+    return Array.from(value, (element, index) => checkValue(schema.element, element, `${path}[${index}]`, problems));
   }
   if (schema instanceof z.ZodObject && isRecord(value)) {
     return checkObject(schema.shape as z.ZodRawShape, value, path, problems);
