@@ -4,6 +4,7 @@ import type { Config } from './config';
 import { createServer } from './create-server';
 import { registerMapRoutes } from './map/map-routes';
 import { openMapStore } from './map/map-store';
+import { registerRouteEndpoint } from './routing/route-endpoint';
 
 export interface RunningServer {
   url: string;
@@ -23,6 +24,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
     const mapStore = await openMapStore(config.campusDirectory, contentStore, server.log);
     server.addHook('onClose', () => mapStore.close());
     registerMapRoutes(server, mapStore);
+    registerRouteEndpoint(server, () => mapStore.getMap().router);
 
     server.get('/health', { config: { rateLimit: false } }, (_request, reply) =>
       reply.header('cache-control', 'no-store').send({

@@ -56,7 +56,9 @@ export function startGuidance(route: Pick<Route, 'geometry' | 'steps'>): Guidanc
 /** A route starts on a path, which can be far from someone indoors or on a lawn. Only moving away is straying. */
 function addUnmatchedFix(state: GuidanceState, gapM: number, toleranceM: number): GuidanceState {
   const closestGapM = Math.min(state.closestGapM, gapM);
-  const strayCount = gapM > closestGapM + toleranceM ? state.strayCount + 1 : 0;
+  // After a reroute the traveler goes on in the wrong direction for a while, before reading the new first step.
+  const isNearStart = state.progressM <= toleranceM;
+  const strayCount = gapM > closestGapM + (isNearStart ? 2 : 1) * toleranceM ? state.strayCount + 1 : 0;
   return { ...state, closestGapM, strayCount, status: strayCount >= CONFIRMATION_COUNT ? 'off-route' : state.status };
 }
 
