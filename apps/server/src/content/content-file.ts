@@ -37,7 +37,9 @@ async function readJson(path: string): Promise<unknown> {
 
 /** A system error is described by its code alone: its message has the absolute path, and /health is public. */
 function describeCause(error: NodeJS.ErrnoException): string {
-  if (error instanceof SyntaxError) return `the file is truncated or is not valid JSON: ${error.message}`;
+  if (error instanceof SyntaxError) {
+    return `the file is truncated or is not valid JSON: ${error.message.replace(/\s+/g, ' ')}`;
+  }
   if (error.code) return CAUSES_BY_ERROR_CODE[error.code] ?? `the file cannot be read: ${error.code}`;
   return error.message;
 }

@@ -131,14 +131,19 @@ const feedAccountSchema = z.object({
   feedUrl: httpUrl.nullish().describe('An RSS or Atom feed that is read instead of X.'),
 });
 
+/** Compiled, the large sections parse several times faster without a JIT. Compiling on first use spares the launch. */
+function compileLazily<Schema extends z.ZodType>(schema: Schema) {
+  return z.lazy(() => z.compile(schema));
+}
+
 /** The shape of `content.json`. In an optional field, `null` means the same as absent. */
 export const contentSchema = z.object({
   meta: metaSchema,
   campus: campusSchema,
   halls: z.array(hallSchema),
   hoursRules: z.array(hoursRuleSchema),
-  menuItems: z.array(menuItemSchema),
-  menus: z.array(menuSchema).nullish(),
+  menuItems: z.array(compileLazily(menuItemSchema)),
+  menus: z.array(compileLazily(menuSchema)).nullish(),
   buildings: z.array(buildingSchema),
   contacts: z.array(contactSchema),
   calendarEvents: z.array(calendarEventSchema),
