@@ -8,7 +8,7 @@ export const GRAPH_FORMAT_VERSION = 1;
 const COLUMN_NAMES = [
   'metadata',
   'landmarks',
-  'fromNodes',
+  'fromNodeDeltas',
   'toNodes',
   'fromBearings',
   'toBearings',
@@ -66,7 +66,8 @@ export function encodeGraph({ bounds, plane, buildings, landmarks, edges }: Grap
   const points = edges.flatMap((edge) => edge.points);
   const graphColumns = {
     landmarks: landmarks.map((landmark) => names.getIndex(landmark)),
-    fromNodes: edges.map((edge) => edge.fromNode),
+    // Within a way, an edge starts where the one before it ends, so most of these are 0.
+    fromNodeDeltas: edges.map((edge, index) => edge.fromNode - (edges[index - 1]?.toNode ?? 0)),
     toNodes: edges.map((edge) => edge.toNode),
     fromBearings: edges.map((edge) => edge.fromBearing),
     toBearings: edges.map((edge) => edge.toBearing),
@@ -105,7 +106,7 @@ function decodeEdges(columns: Columns<Int32Array>, { plane, names, types }: Meta
     const type = types[columns.types[index] ?? -1];
     if (!type) throw new GraphFormatError(`The graph is damaged: edge ${index} has no way type`);
     return {
-      fromNode: columns.fromNodes[index] ?? 0,
+      fromNode: (columns.toNodes[index - 1] ?? 0) + (columns.fromNodeDeltas[index] ?? 0),
       toNode: columns.toNodes[index] ?? 0,
       points,
       lengthM: getLineLengthM(plane, points),

@@ -33,15 +33,13 @@ export function createPlanner(hierarchy: Hierarchy, edges: Edge[], profile: Prof
     const terminals: SnapTerminal[] = [];
     for (const snap of snaps) {
       const { edge, offsetM, gapM } = snap;
-      const addTerminal = (node: number, isForward: boolean, lengthM: number) =>
-        terminals.push({
-          node,
-          cost: gapM * GAP_COST_PER_M + getTravelCost(edge, isForward, lengthM),
-          snap,
-          isForward,
-        });
-      addTerminal(edge.fromNode, !isStart, offsetM);
-      addTerminal(edge.toNode, isStart, edge.lengthM - offsetM);
+      const gapCost = gapM * GAP_COST_PER_M;
+      const fromNodeCost = gapCost + getTravelCost(edge, !isStart, offsetM);
+      const toNodeCost = gapCost + getTravelCost(edge, isStart, edge.lengthM - offsetM);
+      terminals.push(
+        { node: edge.fromNode, cost: fromNodeCost, snap, isForward: !isStart },
+        { node: edge.toNode, cost: toNodeCost, snap, isForward: isStart },
+      );
     }
     return terminals;
   }

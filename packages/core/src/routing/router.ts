@@ -69,10 +69,13 @@ export function createRouter(graph: Graph): Router {
     return itinerary ? { kind: 'found', itinerary } : { kind: 'failed', code: 'no_route' };
   }
 
-  function getRouteLine(itinerary: Itinerary, destination: GraphBuilding | undefined): RouteLine {
+  function getRouteLine(itinerary: Itinerary, { fromBuildingId, toBuildingId }: RouteRequest): RouteLine {
     const { start, end, legs, geometry, distanceM, durationS } = itinerary;
     if (legs.length === 0) return getStraightLine(graph.plane, start.requested, end.requested);
-    const steps = listSteps(graph, edgesByNode, itinerary, destination?.name);
+    const steps = listSteps(graph, edgesByNode, itinerary, {
+      start: buildingsById.get(fromBuildingId)?.name,
+      destination: buildingsById.get(toBuildingId)?.name,
+    });
     return { distanceM: Math.round(distanceM), durationS: Math.round(durationS), geometry, steps };
   }
 
@@ -80,7 +83,7 @@ export function createRouter(graph: Graph): Router {
     const outcome = findItinerary(request);
     if (outcome.kind === 'failed') return outcome;
     const { itinerary } = outcome;
-    const { distanceM, durationS, geometry, steps } = getRouteLine(itinerary, buildingsById.get(request.toBuildingId));
+    const { distanceM, durationS, geometry, steps } = getRouteLine(itinerary, request);
     const roughStretches = request.avoidStairs ? listRoughStretches(itinerary.legs, graph.landmarks) : [];
     const route: Route = { mode: request.mode, distanceM, durationS, geometry, steps, roughStretches };
     if (request.fromBuildingId) route.fromEntrance = itinerary.start.access;

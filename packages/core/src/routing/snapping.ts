@@ -9,7 +9,8 @@ const MAX_GAP_M = 1000;
 const MAX_STEP_FREE_EXTRA_GAP_M = 30;
 /** An entrance counts as step-free only when a step-free path comes about as close to it as any other path. */
 const MAX_ENTRANCE_EXTRA_GAP_M = 5;
-const ACCESS_BY_PREFERENCE: EntranceAccess[] = ['step-free', 'unknown', 'steps'];
+/** A door that is farther than this from a building's marker tends to belong to another wing. */
+export const MAX_BUILDING_DISTANCE_M = 75;
 
 const PROFILES_WITH_STAIRS: Partial<Record<Profile, Profile>> = { 'walk-step-free': 'walk', 'bike-step-free': 'bike' };
 
@@ -33,6 +34,11 @@ export interface Snapper {
   snapPosition(position: Position, profile: Profile): Snap[];
   /** Returns one candidate for each entrance that suits the profile. */
   snapBuilding(building: GraphBuilding, profile: Profile): Snap[];
+}
+
+/** Returns the preferred snaps, or all when none is. */
+function preferSnaps(snaps: Snap[], isPreferred: (snap: Snap) => boolean): Snap[] {
+  return snaps.some(isPreferred) ? snaps.filter(isPreferred) : snaps;
 }
 
 export function createSnapper({ plane, edges }: Graph): Snapper {
@@ -65,10 +71,14 @@ export function createSnapper({ plane, edges }: Graph): Snapper {
 
   function snapBuilding({ position, entrances }: GraphBuilding, profile: Profile): Snap[] {
     if (entrances.length === 0) return snapPosition(position, profile);
+    const isNearby = (snap: Snap) => getPlaneDistanceM(plane, snap.position, position) <= MAX_BUILDING_DISTANCE_M;
     const snaps = entrances.flatMap((entrance) => snapEntrance(entrance, profile));
-    if (!PROFILES_WITH_STAIRS[profile]) return snaps;
-    const bestAccess = ACCESS_BY_PREFERENCE.find((access) => snaps.some((snap) => snap.access === access));
-    return snaps.filter((snap) => snap.access === bestAccess);
+    if (!PROFILES_WITH_STAIRS[profile]) return preferSnaps(snaps, isNearby);
+    const withoutSteps = preferSnaps(snaps, (snap) => snap.access !== 'steps');
+    return preferSnaps(
+      preferSnaps(withoutSteps, (snap) => snap.access === 'step-free'),
+      isNearby,
+    );
   }
 
   return { snapPosition, snapBuilding };

@@ -1,10 +1,9 @@
 import type { Maneuver } from '../../api/route';
 import { isRoadway } from '../graph';
 import type { Leg } from '../itinerary';
-import { getDepartureBearing, type Instruction } from './instructions';
+import { getDepartureBearing, isStraight, MAX_BEND_ANGLE, type Instruction, type Turn } from './instructions';
 
 const COMPASS_DIRECTIONS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
-const MAX_SLIGHT_ANGLE = 50;
 const MAX_PLAIN_TURN_ANGLE = 135;
 const MAX_SHARP_ANGLE = 168;
 
@@ -12,7 +11,7 @@ export interface Phrase {
   /** In lower case, so that it fits anywhere in a sentence. */
   text: string;
   maneuver: Maneuver;
-  /** The text names a street or a feature, so it needs no landmark. */
+  /** The text names a street, a trail or a structure, so it needs no landmark. */
   isNamed: boolean;
 }
 
@@ -20,58 +19,69 @@ export function getCompassDirection(bearing: number): string {
   return COMPASS_DIRECTIONS[Math.round(bearing / 45) % COMPASS_DIRECTIONS.length] ?? 'north';
 }
 
-function describeAngle(angle: number): Omit<Phrase, 'isNamed'> {
+function describeAngle({ angle, rivalAngle }: Turn): Omit<Phrase, 'isNamed'> {
+  if (isStraight(angle)) {
+    return angle < rivalAngle
+      ? { text: 'keep left', maneuver: 'slight-left' }
+      : { text: 'keep right', maneuver: 'slight-right' };
+  }
   const side = angle < 0 ? 'left' : 'right';
   const size = Math.abs(angle);
-  if (size <= MAX_SLIGHT_ANGLE) return { text: `bear ${side}`, maneuver: `slight-${side}` };
+  if (size <= MAX_BEND_ANGLE) return { text: `bear ${side}`, maneuver: `slight-${side}` };
   if (size <= MAX_PLAIN_TURN_ANGLE) return { text: `turn ${side}`, maneuver: side };
-  if (size <= MAX_SHARP_ANGLE) return { text: `turn sharply ${side}`, maneuver: `sharp-${side}` };
-  return { text: 'turn around', maneuver: 'u-turn' };
+  return { text: `turn sharply ${side}`, maneuver: size <= MAX_SHARP_ANGLE ? `sharp-${side}` : 'u-turn' };
 }
 
 /** Returns the words that name the way which a turn enters, such as " onto Mill Lane", or an empty string. */
-function describeEnteredWay({ edge }: Leg, { edge: previousEdge }: Leg): string {
+function describeEnteredWay({ leg: { edge }, previousLeg: { edge: previousEdge } }: Turn): string {
   const { kind, structure } = edge.type;
-  if (edge.name && edge.name !== previousEdge.name) return ` ${kind === 'sidewalk' ? 'along' : 'onto'} ${edge.name}`;
+  const previousKind = previousEdge.type.kind;
+  if (edge.name) {
+    const isSameName = edge.name === previousEdge.name;
+    if (kind === 'sidewalk') return isSameName && previousKind === 'sidewalk' ? '' : ` along ${edge.name}`;
+    const isSameWay = isSameName && isRoadway(kind) === isRoadway(previousKind);
+    return ` ${isSameWay ? 'to stay on' : 'onto'} ${edge.name}`;
+  }
   if (structure && structure !== previousEdge.type.structure) {
     return structure === 'bridge' ? ' onto the bridge' : ' into the tunnel';
   }
-  const isSameSortOfWay = isRoadway(kind) === isRoadway(previousEdge.type.kind);
-  return edge.name && isSameSortOfWay && kind !== 'sidewalk' ? ` to stay on ${edge.name}` : '';
+  return '';
 }
 
-function describeStairs({ edge, isForward, traversal }: Leg): string {
+function getDeparturePhrase(leg: Leg): Phrase {
+  const { name, type } = leg.edge;
+  const verb = leg.traversal.isDismounted ? 'walk your bike' : 'head';
+  const way = name ? ` ${type.kind === 'sidewalk' ? 'along' : 'on'} ${name}` : '';
+  const text = `${verb} ${getCompassDirection(getDepartureBearing(leg))}${way}`;
+  return { text, maneuver: 'depart', isNamed: way !== '' };
+}
+
+function describeStairs({ edge, isForward, traversal }: Leg, staircaseCount: number): string {
   const { incline } = edge.type;
-  const direction = incline && ((incline === 'up') === isForward ? 'up' : 'down');
-  if (traversal.isDismounted) return `carry your bike ${direction ?? 'over'} the stairs`;
-  return direction ? `take the stairs ${direction}` : 'take the stairs';
+  const direction = incline && staircaseCount === 1 && ((incline === 'up') === isForward ? 'up' : 'down');
+  const stairs = staircaseCount === 1 ? 'the stairs' : `${staircaseCount} sets of stairs`;
+  if (traversal.isDismounted) return `carry your bike ${direction || 'over'} ${stairs}`;
+  return direction ? `take ${stairs} ${direction}` : `take ${stairs}`;
 }
 
-export function getPhrase(instruction: Instruction): Phrase {
-  const { leg } = instruction;
+/** `previous` is the instruction before this one in the same sentence. */
+export function getPhrase(instruction: Instruction, previous?: Instruction): Phrase {
   switch (instruction.kind) {
-    case 'depart': {
-      const { name, type } = leg.edge;
-      const way = name ? ` ${type.kind === 'sidewalk' ? 'along' : 'on'} ${name}` : '';
-      const text = `head ${getCompassDirection(getDepartureBearing(leg))}${way}`;
-      return { text, maneuver: 'depart', isNamed: way !== '' };
-    }
+    case 'depart':
+      return getDeparturePhrase(instruction.leg);
     case 'turn': {
-      const { text, maneuver } = describeAngle(instruction.angle);
-      const way = describeEnteredWay(leg, instruction.previousLeg);
+      const { text, maneuver } = describeAngle(instruction);
+      const isJustNamed = previous?.kind === 'cross' && previous.street === instruction.leg.edge.name;
+      const way = isJustNamed ? '' : describeEnteredWay(instruction);
       return { text: text + way, maneuver, isNamed: way !== '' };
-    }
-    case 'keep': {
-      const way = describeEnteredWay(leg, instruction.previousLeg);
-      return { text: `keep ${instruction.side}${way}`, maneuver: `slight-${instruction.side}`, isNamed: way !== '' };
     }
     case 'cross':
       return { text: `cross ${instruction.street}`, maneuver: 'cross', isNamed: true };
     case 'stairs':
-      return { text: describeStairs(leg), maneuver: 'stairs', isNamed: true };
+      return { text: describeStairs(instruction.leg, instruction.staircaseCount), maneuver: 'stairs', isNamed: false };
     case 'dismount':
       return { text: 'walk your bike', maneuver: 'dismount', isNamed: false };
     case 'remount':
-      return { text: 'ride again', maneuver: 'remount', isNamed: false };
+      return { text: 'get on your bike', maneuver: 'remount', isNamed: false };
   }
 }
