@@ -12,9 +12,10 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** The layers of the app, each with the other layers that it may import. */
 const ALLOWED_IMPORTS_BY_LAYER = {
-  app: ['shell', 'features'],
-  shell: ['data', 'ui', 'adapters', 'database', 'format'],
-  features: ['data', 'ui', 'adapters', 'format'],
+  app: ['shell', 'features', 'components'],
+  shell: ['components', 'data', 'ui', 'adapters', 'format'],
+  features: ['components', 'data', 'ui', 'adapters', 'format'],
+  components: ['data', 'ui', 'adapters', 'format'],
   data: ['adapters', 'database', 'format'],
   ui: ['adapters', 'format'],
   native: ['adapters', 'api', 'ui', 'format'],

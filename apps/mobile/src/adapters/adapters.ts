@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatabaseFiles } from './database';
+import type { DatePickerComponent } from './date-picker';
+import type { Services } from './services';
+import type { ConfirmAction, Dialer, SystemInterface } from './system';
+
+/** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
+export interface Adapters extends Services {
+  clock: Clock;
+  confirmAction: ConfirmAction;
+  connectivity: Connectivity;
+  databaseFiles: DatabaseFiles;
+  DatePicker: DatePickerComponent;
+  dialer: Dialer;
+  systemInterface: SystemInterface;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters requires an AdaptersContext above the component');
+  return adapters;
+}

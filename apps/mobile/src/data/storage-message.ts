@@ -1,0 +1,17 @@
+import { getStorageFailure, type StorageFailure } from '../database/storage-failure';
+
+const MESSAGES: Record<StorageFailure, string> = {
+  'disk-full': 'Your phone is out of storage. Free up some space and try again.',
+  damaged: 'Your saved data can’t be read. It has been kept on this phone, unchanged.',
+  'newer-version': 'Your data was saved by a newer version of Campus Helper. Update the app to open it.',
+  unknown: 'Your phone’s storage didn’t respond. Please try again.',
+};
+
+/** Returns the cause of a failed database read or write, in the user's words. */
+export function getStorageMessage(error: unknown): string {
+  return MESSAGES[getStorageFailure(error)];
+}
+
+export function getSaveFailureMessage(error: unknown): string {
+  return `Not saved. ${getStorageMessage(error)}`;
+}

@@ -1,0 +1,21 @@
+import { createHttpClient } from '../api/http-client';
+import { createHttpServices } from '../api/http-services';
+import type { Adapters } from '../adapters/adapters';
+import { getApiUrl } from './api-url';
+import { connectivity } from './connectivity';
+import { databaseFiles } from './database-files';
+import { DatePicker } from './date-picker';
+import { confirmAction, dialer, systemInterface } from './system';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    ...createHttpServices(createHttpClient(getApiUrl(), fetch)),
+    clock: { getTimeMs: Date.now, getTimeZone: () => 'system' },
+    confirmAction,
+    connectivity,
+    databaseFiles,
+    DatePicker,
+    dialer,
+    systemInterface,
+  };
+}

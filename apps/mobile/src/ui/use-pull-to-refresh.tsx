@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useColors } from './theme';
+
+/** Returns a list's `refreshControl`. Its spinner shows only for a pull, not for a background refresh. */
+export function usePullToRefresh(refresh: () => Promise<unknown>) {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    void refresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { Adapters } from '../../../../apps/mobile/src/adapters/adapters';
+import { createHttpClient, type Fetch } from '../../../../apps/mobile/src/api/http-client';
+import { createHttpServices } from '../../../../apps/mobile/src/api/http-services';
+import { getApiUrl } from '../preview-backend';
+import { getPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
+import { databaseFiles } from './database-files';
+import { DatePicker } from './date-picker';
+
+const fetchUnlessOffline: Fetch = (url, init) =>
+  getPreviewSettings().isOffline ? Promise.reject(new TypeError('The preview is set offline')) : fetch(url, init);
+
+export function createPreviewAdapters(): Adapters {
+  // The controls reload the app when they set the clock.
+  const { clockOffsetMs, timeZone } = getPreviewSettings();
+  return {
+    ...createHttpServices(createHttpClient(getApiUrl(), fetchUnlessOffline)),
+    clock: { getTimeMs: () => Date.now() + clockOffsetMs, getTimeZone: () => timeZone },
+    confirmAction: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+    connectivity: {
+      subscribe(listener) {
+        const reportState = () => listener(!getPreviewSettings().isOffline);
+        reportState();
+        return subscribeToPreviewSettings(reportState);
+      },
+    },
+    databaseFiles,
+    DatePicker,
+    dialer: {
+      dial: (telUrl) =>
+        Promise.resolve(!getPreviewSettings().isDialingDisabled && window.confirm(`A phone would open ${telUrl}`)),
+    },
+    systemInterface: {
+      isScreenReaderEnabled: () => Promise.resolve(false),
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
+  };
+}

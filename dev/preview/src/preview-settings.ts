@@ -1,0 +1,44 @@
+export const PREVIEW_SETTINGS_KEY = 'preview-settings';
+
+/** The state of the simulated phone. It lives in localStorage, which the controls and the app's frame share. */
+export interface PreviewSettings {
+  /** Overrides EXPO_PUBLIC_API_URL. */
+  apiUrl: string | null;
+  /** The simulated time minus the real time. */
+  clockOffsetMs: number;
+  timeZone: string;
+  isOffline: boolean;
+  isDialingDisabled: boolean;
+  isLocationDenied: boolean;
+  /** Null is the center of the campus. */
+  position: { lat: number; lon: number } | null;
+  /** 1 is the default size and 2 is 200%. */
+  textSize: number;
+}
+
+const DEFAULT_SETTINGS: PreviewSettings = {
+  apiUrl: null,
+  clockOffsetMs: 0,
+  timeZone: 'system',
+  isOffline: false,
+  isDialingDisabled: false,
+  isLocationDenied: false,
+  position: null,
+  textSize: 1,
+};
+
+export function getPreviewSettings(): PreviewSettings {
+  const storedSettings = JSON.parse(localStorage.getItem(PREVIEW_SETTINGS_KEY) ?? '{}') as Partial<PreviewSettings>;
+  return { ...DEFAULT_SETTINGS, ...storedSettings };
+}
+
+export function updatePreviewSettings(changes: Partial<PreviewSettings>): void {
+  localStorage.setItem(PREVIEW_SETTINGS_KEY, JSON.stringify({ ...getPreviewSettings(), ...changes }));
+  // The browser sends this event only to other frames.
+  window.dispatchEvent(new StorageEvent('storage', { key: PREVIEW_SETTINGS_KEY }));
+}
+
+export function subscribeToPreviewSettings(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

@@ -1,0 +1,11 @@
+import type { Scene } from '../scene';
+
+export default [
+  {
+    name: 'link-unknown',
+    async open(page) {
+      await page.goto('/no-such-screen');
+      await page.getByText('This link doesn’t work').waitFor();
+    },
+  },
+] satisfies Scene[];
