@@ -58,12 +58,12 @@ function isOutOfSight(tags: OsmTags): boolean {
 }
 
 function findKind<Kind>(rules: KindRules<Kind>, tags: OsmTags): Kind | undefined {
-  const rule = rules.find(([, valuesByKey]) =>
-    Object.entries(valuesByKey).some(
-      ([key, values]) => hasTag(tags, key) && values.some((value) => value === '*' || value === tags[key]),
-    ),
-  );
-  return rule?.[0];
+  for (const [kind, valuesByKey] of rules) {
+    for (const key in valuesByKey) {
+      if (hasTag(tags, key) && valuesByKey[key]?.some((value) => value === '*' || value === tags[key])) return kind;
+    }
+  }
+  return undefined;
 }
 
 function hasTag(tags: OsmTags, key: string): boolean {

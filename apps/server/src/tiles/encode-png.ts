@@ -1,17 +1,57 @@
-import sharp from 'sharp';
-import { TILE_SIZE_PX } from './map-style';
+import type { MapTheme } from '@campus-helper/core/api/map';
+import { encode } from 'fast-png';
+import { COLORS, TILE_SIZE_PX } from './map-style';
 
-// Each image is encoded once, so sharp's cache and its extra threads would only hold memory.
-sharp.cache(false);
-sharp.concurrency(1);
+type Rgb = [number, number, number];
 
-/** A lower effort shifts flat colors by a step, which differs from one tile to the next. */
-const PALETTE_EFFORT = 4;
+const MAX_PALETTE_LENGTH = 256;
+/** An antialiased pixel reuses a palette entry that is this close in every channel. The eye cannot tell them apart. */
+const MAX_CHANNEL_ERROR = 4;
+const COMPRESSION_LEVEL = 4;
 
-/** Encodes a tile's RGBA pixels as a palette PNG, which has half the size of a true-color one. */
-export function encodePng(pixels: Uint8ClampedArray): Promise<Buffer> {
-  return sharp(pixels, { raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } })
-    .removeAlpha()
-    .png({ palette: true, effort: PALETTE_EFFORT, dither: 0 })
-    .toBuffer();
+/**
+ * Encodes a tile's opaque RGBA pixels as a palette PNG. The palette starts with the theme's colors, so flat areas
+ * are exact and match the neighboring tiles; a general quantizer shifts them, and is several times slower.
+ */
+export function encodePng(pixels: Uint8Array | Uint8ClampedArray, theme: MapTheme): Uint8Array {
+  const palette = Object.values(COLORS[theme]).map((hex) => splitChannels(Number.parseInt(hex.slice(1), 16)));
+  const pixelView = new DataView(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+  const paletteIndexes = new Uint8Array(TILE_SIZE_PX ** 2);
+  const paletteIndexByColor = new Map<number, number>();
+
+  let previousColor = -1;
+  let paletteIndex = 0;
+  for (let pixelIndex = 0; pixelIndex < paletteIndexes.length; pixelIndex++) {
+    const color = pixelView.getUint32(pixelIndex * 4) >>> 8;
+    // Most pixels repeat the previous one and need no lookup.
+    if (color !== previousColor) {
+      paletteIndex = paletteIndexByColor.get(color) ?? findOrAddColor(palette, splitChannels(color));
+      paletteIndexByColor.set(color, paletteIndex);
+      previousColor = color;
+    }
+    paletteIndexes[pixelIndex] = paletteIndex;
+  }
+
+  const image = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data: paletteIndexes, palette };
+  // The result is a view of a larger buffer, which a cache must not keep alive.
+  return encode(image, { zlib: { level: COMPRESSION_LEVEL } }).slice();
+}
+
+/** Returns the index of the entry nearest to `color`, after adding `color` if none is near and there is room. */
+function findOrAddColor(palette: Rgb[], color: Rgb): number {
+  let nearestIndex = 0;
+  let nearestError = Infinity;
+  palette.forEach((entry, index) => {
+    const error = Math.max(Math.abs(entry[0] - color[0]), Math.abs(entry[1] - color[1]), Math.abs(entry[2] - color[2]));
+    if (error < nearestError) {
+      nearestIndex = index;
+      nearestError = error;
+    }
+  });
+  if (nearestError <= MAX_CHANNEL_ERROR || palette.length === MAX_PALETTE_LENGTH) return nearestIndex;
+  return palette.push(color) - 1;
+}
+
+function splitChannels(color: number): Rgb {
+  return [color >> 16, (color >> 8) & 0xff, color & 0xff];
 }

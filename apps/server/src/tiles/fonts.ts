@@ -15,8 +15,16 @@ export function loadFonts(): MeasureText {
     GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(fontModule), 'Inter');
   }
   const context = createCanvas(1, 1).getContext('2d');
+  // Every zoom measures the same names again.
+  const widthsByKey = new Map<string, number>();
   return (text, style) => {
-    context.font = TEXT_STYLES[style].font;
-    return context.measureText(text).width;
+    const key = `${style} ${text}`;
+    let width = widthsByKey.get(key);
+    if (width === undefined) {
+      context.font = TEXT_STYLES[style].font;
+      width = context.measureText(text).width;
+      widthsByKey.set(key, width);
+    }
+    return width;
   };
 }

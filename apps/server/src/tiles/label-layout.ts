@@ -1,4 +1,4 @@
-import { MARKER_SIZE, MIN_MARKER_ZOOM } from '@campus-helper/core/api/map';
+import { MARKER_SIZE, MIN_MARKER_ZOOM } from '@campus-helper/core/geo/tiles';
 import RBush from 'rbush';
 import type { AreaKind, LineKind } from '../map/feature-kinds';
 import { joinTouchingLines } from '../map/join-lines';
@@ -50,7 +50,7 @@ export function layOutLabels(scene: MapScene, zoom: number, measureText: Measure
   const labels: Label[] = [];
   const labelBoxes = new RBush<Box>();
   const markerBoxes = new RBush<Box>();
-  const positionsByName = new Map<string, Point[]>();
+  const centersByName = new Map<string, Point[]>();
 
   function addLabelIfFree(label: Label): boolean {
     const isBlocked = label.runs.some(
@@ -58,15 +58,13 @@ export function layOutLabels(scene: MapScene, zoom: number, measureText: Measure
     );
     if (isBlocked) return false;
     labels.push(label);
+    centersByName.set(label.name, [...(centersByName.get(label.name) ?? []), label.center]);
     for (const { box } of label.runs) labelBoxes.insert(box);
     return true;
   }
 
-  function addLabelUnlessRepeated(label: Label): void {
-    const [position] = label.runs;
-    const earlierPositions = positionsByName.get(label.name) ?? [];
-    if (!position || earlierPositions.some((earlier) => getDistance(earlier, position) < MIN_REPEAT_DISTANCE)) return;
-    if (addLabelIfFree(label)) positionsByName.set(label.name, [...earlierPositions, position]);
+  function isFarFromSameName(name: string, center: Point): boolean {
+    return (centersByName.get(name) ?? []).every((other) => getDistance(other, center) >= MIN_REPEAT_DISTANCE);
   }
 
   if (zoom >= MIN_MARKER_ZOOM) {
@@ -75,10 +73,13 @@ export function layOutLabels(scene: MapScene, zoom: number, measureText: Measure
     );
   }
   for (const building of scene.buildings) listBuildingLabels(building, zoom, measureText).some(addLabelIfFree);
-  for (const label of listAreaLabels(scene, worldSize, measureText)) addLabelUnlessRepeated(label);
+  for (const label of listAreaLabels(scene, worldSize, measureText)) {
+    if (isFarFromSameName(label.name, label.center)) addLabelIfFree(label);
+  }
   for (const { name, points } of listNamedRoads(scene.lines, zoom)) {
     const road = points.map((point) => scalePoint(point, worldSize));
-    for (const label of listRoadLabels(name, road, measureText)) addLabelUnlessRepeated(label);
+    const isAllowed = (center: Point) => isFarFromSameName(name, center);
+    for (const label of listRoadLabels(name, road, measureText, isAllowed)) addLabelIfFree(label);
   }
   return labels;
 }

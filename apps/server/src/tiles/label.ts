@@ -12,6 +12,7 @@ export interface TextRun extends Point {
 export interface Label {
   name: string;
   style: TextStyleName;
+  center: Point;
   runs: TextRun[];
 }
 

@@ -4,9 +4,9 @@ import { countTiles } from '@campus-helper/core/geo/tiles';
 import { MIN_ZOOM } from './map-style';
 
 const OFFLINE_MAX_ZOOM = 17;
-/** About 6 by 6 km at zoom 17. Larger bounds get a lower zoom limit, which keeps a download under about 50 MB. */
+/** About 6 by 6 km at zoom 17. Larger bounds get a lower zoom limit, which keeps a download under about 35 MB. */
 const MAX_TILE_COUNT_PER_ZOOM = 600;
-const TYPICAL_TILE_BYTES = 28_000;
+const TYPICAL_TILE_BYTES = 20_000;
 
 /** The tiles of the offline download. Their size is known only once they are rendered. */
 export class OfflineTiles {

@@ -36,5 +36,5 @@ export function createPointLabel(
     const position = { x: center.x, y: center.y + (index - (lines.length - 1) / 2) * lineHeight };
     return { ...position, text, angleRadians: 0, box: createBoxAround(position, measureText(text, style), lineHeight) };
   });
-  return { name: lines.join(' '), style, runs };
+  return { name: lines.join(' '), style, center, runs };
 }

@@ -8,14 +8,21 @@ const SMOOTHING_DISTANCE = 7;
 const MAX_CHARACTER_TURN_RADIANS = 0.14;
 const MAX_TOTAL_TURN_RADIANS = 0.9;
 
+const characterSegmenter = new Intl.Segmenter();
+
 interface Character {
   text: string;
   /** From the start of the name to the center of the character. */
   offset: number;
 }
 
-/** Yields each legible placement of `name` along `road`, from the middle of the road outward. */
-export function* listRoadLabels(name: string, road: Point[], measureText: MeasureText): Generator<Label> {
+/** Yields each legible placement of `name` along `road` whose center `isAllowed` accepts, from the middle outward. */
+export function* listRoadLabels(
+  name: string,
+  road: Point[],
+  measureText: MeasureText,
+  isAllowed: (center: Point) => boolean,
+): Generator<Label> {
   const nameWidth = measureText(name, 'road');
   const characters = measureCharacters(name, measureText);
   const { length, getPointAt } = measureLine(road);
@@ -36,15 +43,17 @@ export function* listRoadLabels(name: string, road: Point[], measureText: Measur
 
   for (let shift = 0; shift <= maxShift; shift += CANDIDATE_SPACING) {
     for (const centerDistance of new Set([length / 2 + shift, length / 2 - shift])) {
+      const center = getPointAt(centerDistance);
+      if (!isAllowed(center)) continue;
       const runs = placeCharacters(centerDistance);
-      if (isStraightEnough(runs)) yield { name, style: 'road', runs };
+      if (isStraightEnough(runs)) yield { name, style: 'road', center, runs };
     }
   }
 }
 
 /** Measures prefixes rather than single characters, which preserves kerning. */
 function measureCharacters(name: string, measureText: MeasureText): Character[] {
-  return [...new Intl.Segmenter().segment(name)].map(({ segment, index }) => ({
+  return [...characterSegmenter.segment(name)].map(({ segment, index }) => ({
     text: segment,
     offset: measureText(name.slice(0, index) + segment, 'road') - measureText(segment, 'road') / 2,
   }));

@@ -1,7 +1,5 @@
 import type { ThemedTile } from '@campus-helper/core/api/map';
 import { Piscina } from 'piscina';
-// On Linux, sharp must be loaded by the main thread before a worker loads it, or it is unloaded with that worker.
-import 'sharp';
 import type { MapScene } from './map-scene';
 
 export interface TileRenderer {
@@ -19,9 +17,8 @@ export function createTileRenderer(scene: MapScene, onError: (error: unknown) =>
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: Infinity,
-    // One tile is painted while the previous one is encoded.
-    concurrentTasksPerWorker: 2,
     stricterFIFO: true,
+    // The canvas frees native memory in finalizers, which do not run while a worker blocks in Atomics.wait.
     atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });

@@ -6,6 +6,6 @@ import { TilePainter } from './tile-painter';
 
 const painter = new TilePainter(workerData as MapScene);
 
-export function renderTile(tile: ThemedTile): Promise<Uint8Array> {
-  return encodePng(painter.paintTile(tile));
+export function renderTile(tile: ThemedTile): Uint8Array {
+  return encodePng(painter.paintTile(tile), tile.theme);
 }

@@ -5,11 +5,6 @@ import { listTiles, type TileCoordinates } from '../geo/tiles';
 export const MAP_INFO_PATH = '/v1/map';
 export const MAP_THEMES = ['light', 'dark'] as const;
 
-/** Tile labels leave room for a dot of this many points at each building's position. */
-export const MARKER_SIZE = 8;
-/** Below this zoom the dots are too dense for labels to avoid them, so a map should hide them. */
-export const MIN_MARKER_ZOOM = 16;
-
 const zoomSchema = z.int().min(0).max(24);
 
 /** The response of `/v1/map`. */

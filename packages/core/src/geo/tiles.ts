@@ -3,6 +3,11 @@ import type { Bounds, Coordinates } from './coordinates';
 /** Web Mercator ends at this latitude, where the world is square. */
 const MAX_LATITUDE = 85.051_128_78;
 
+/** Tile labels leave room for a dot of this many points at each building's position. */
+export const MARKER_SIZE = 8;
+/** Below this zoom the dots are too dense for labels to avoid them, so a map should hide them. */
+export const MIN_MARKER_ZOOM = 16;
+
 /** A tile of the standard z/x/y grid. */
 export interface TileCoordinates {
   z: number;
