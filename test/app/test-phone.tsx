@@ -11,6 +11,7 @@ import { buildContent, CAMPUS_TIME_ZONE, parseCampusTime } from '../builders/con
 import { createTestStorage } from '../support/test-storage';
 import { FakeBackend } from './fake-backend';
 import { FakeDatePicker } from './fake-date-picker';
+import { FakeLocation } from './fake-location';
 
 /** Long enough for the reads and downloads that a screen starts, and far shorter than any timeout of the app. */
 const SETTLE_MS = 50;
@@ -40,6 +41,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 export class TestPhone {
   readonly storage = createTestStorage();
   readonly backend: FakeBackend;
+  readonly location = new FakeLocation();
   readonly dialedUrls: string[] = [];
   readonly confirmations: Confirmation[] = [];
   timeZone: string;
@@ -126,6 +128,7 @@ export class TestPhone {
           return this.canDial;
         },
       },
+      locationProvider: this.location,
       systemInterface: { isScreenReaderEnabled: async () => this.isScreenReaderEnabled, setAppearance: jest.fn() },
       ...this.options.adapters,
     };

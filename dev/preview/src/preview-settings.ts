@@ -10,6 +10,8 @@ export interface PreviewSettings {
   isOffline: boolean;
   isDialingDisabled: boolean;
   isLocationDenied: boolean;
+  /** False until the app has asked for the permission. */
+  isLocationRequested: boolean;
   /** Null is the center of the campus. */
   position: { lat: number; lon: number } | null;
   /** 1 is the default size and 2 is 200%. */
@@ -23,6 +25,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   isOffline: false,
   isDialingDisabled: false,
   isLocationDenied: false,
+  isLocationRequested: false,
   position: null,
   textSize: 1,
 };

@@ -5,6 +5,7 @@ import { getApiUrl } from './api-url';
 import { connectivity } from './connectivity';
 import { databaseFiles } from './database-files';
 import { DatePicker } from './date-picker';
+import { locationProvider } from './location-provider';
 import { confirmAction, dialer, systemInterface } from './system';
 
 export function createNativeAdapters(): Adapters {
@@ -16,6 +17,7 @@ export function createNativeAdapters(): Adapters {
     databaseFiles,
     DatePicker,
     dialer,
+    locationProvider,
     systemInterface,
   };
 }

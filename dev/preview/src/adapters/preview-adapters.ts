@@ -5,6 +5,7 @@ import { getApiUrl } from '../preview-backend';
 import { getPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
 import { databaseFiles } from './database-files';
 import { DatePicker } from './date-picker';
+import { locationProvider } from './location-provider';
 
 const fetchUnlessOffline: Fetch = (url, init) =>
   getPreviewSettings().isOffline ? Promise.reject(new TypeError('The preview is set offline')) : fetch(url, init);
@@ -29,6 +30,7 @@ export function createPreviewAdapters(): Adapters {
       dial: (telUrl) =>
         Promise.resolve(!getPreviewSettings().isDialingDisabled && window.confirm(`A phone would open ${telUrl}`)),
     },
+    locationProvider,
     systemInterface: {
       isScreenReaderEnabled: () => Promise.resolve(false),
       setAppearance(appearance) {

@@ -24,6 +24,7 @@ export function Workbench() {
   async function reinstallApp(): Promise<void> {
     if (!window.confirm('Erase the preview’s diary, settings and downloads?')) return;
     await clear();
+    updatePreviewSettings({ isLocationRequested: false });
     restartApp();
   }
 
