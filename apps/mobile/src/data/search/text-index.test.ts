@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { buildTextIndex } from './text-index';
+
+const NAMES = [
+  'Jalapeño Poppers',
+  "Deet's Place",
+  'Chicken Wrap',
+  'Grilled Chicken Sandwich',
+  'Mac & Cheese',
+  'Stir-fry Tofu',
+  'Rice',
+  'Ice Cream',
+  '2% Milk',
+];
+
+async function findNames(query: string): Promise<string[]> {
+  const index = await buildTextIndex(NAMES, (name) => [name]);
+  return index.findMatches(query);
+}
+
+test.each([
+  ['jalapeno', 'Jalapeño Poppers'],
+  ['JALAPEÑO', 'Jalapeño Poppers'],
+  ['deets', "Deet's Place"],
+  ['Deet’s', "Deet's Place"],
+  ['wrap chicken', 'Chicken Wrap'],
+  ['chiken wrap', 'Chicken Wrap'],
+  ['chikcen wrap', 'Chicken Wrap'],
+  ['gril chick', 'Grilled Chicken Sandwich'],
+  ['mac and cheese', 'Mac & Cheese'],
+  ['stirfry', 'Stir-fry Tofu'],
+  ['stir fry', 'Stir-fry Tofu'],
+  ['2% milk', '2% Milk'],
+])('%s finds only %s', async (query, expectedName) => {
+  expect(await findNames(query)).toEqual([expectedName]);
+});
+
+test('assumes no typo when the query has a match as it is', async () => {
+  expect(await findNames('rice')).toEqual(['Rice']);
+});
+
+test.each(['', ' ', '%', '_', '"', '(', '🌮', 'constructor'])('"%s" finds nothing', async (query) => {
+  expect(await findNames(query)).toEqual([]);
+});
+
+test('ranks an item with a name equal to the query first', async () => {
+  const buildings = [{ names: ['Art Annex', 'Art Studio', 'Art Art'] }, { names: ['Armory', 'ART'] }];
+  const index = await buildTextIndex(buildings, (building) => building.names);
+
+  expect(index.findMatches('art')).toEqual([buildings[1], buildings[0]]);
+});
+
+test('returns every item that shares a name', async () => {
+  const items = [
+    { id: 'north', name: 'Bagel' },
+    { id: 'south', name: 'Bagel' },
+  ];
+  const index = await buildTextIndex(items, (item) => [item.name]);
+
+  expect(index.findMatches('bagel')).toEqual(items);
+});
+
+test('finds any item by its own name', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (text) => {
+      const name = `Soup ${text}`;
+      const index = await buildTextIndex([...NAMES, name], (item) => [item]);
+      expect(index.findMatches(name)).toContain(name);
+    }),
+  );
+});

@@ -1,0 +1,88 @@
+import MiniSearch from 'minisearch';
+
+/** The number of names that are indexed between two yields to the event loop. */
+const CHUNK_SIZE = 100;
+
+/** A search allows more typos a word only when it finds nothing with fewer. Two swapped letters count as two. */
+const EDIT_DISTANCES = [0, 1, 2];
+
+const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'‘’ʼ`]/g;
+const SEPARATOR_PATTERN = /[\s\p{P}\p{S}]+/u;
+const COMPOUND_WORD_PATTERN = /\S+[-.&]\S+/g;
+
+export interface TextIndex<Item> {
+  /** Returns the items with a name that has every word of `query`, or a word that starts with it, best first. */
+  findMatches: (query: string) => Item[];
+}
+
+/** Returns the texts by which an item is found, such as its name, abbreviation and aliases. */
+export type NameSelector<Item> = (item: Item) => string[];
+
+function splitWords(text: string): string[] {
+  const plainText = text.normalize('NFKD').replace(ACCENT_OR_APOSTROPHE_PATTERN, '').toLowerCase();
+  return plainText.split(SEPARATOR_PATTERN).filter((word) => word !== '');
+}
+
+/** "Stir-fry" is indexed as "stir", "fry" and "stirfry". */
+function splitName(name: string): string[] {
+  const compoundWords = name.match(COMPOUND_WORD_PATTERN) ?? [];
+  return [...splitWords(name), ...compoundWords.map((compoundWord) => splitWords(compoundWord).join(''))];
+}
+
+/** "and" is optional, because names also write it as "&" or "n". */
+function splitQuery(query: string): string[] {
+  return splitWords(query).filter((word, index) => index === 0 || word !== 'and');
+}
+
+function getMaxEditDistance(word: string): number {
+  if (word.length < 3) return 0;
+  return word.length < 5 ? 1 : 2;
+}
+
+function groupItemsByName<Item>(items: readonly Item[], getNames: NameSelector<Item>): Map<string, Item[]> {
+  const itemsByName = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const name of getNames(item)) {
+      const namedItems = itemsByName.get(name);
+      if (namedItems) namedItems.push(item);
+      else itemsByName.set(name, [item]);
+    }
+  }
+  return itemsByName;
+}
+
+/** Builds, in short tasks, an index that ignores case, accents, punctuation and word order, and tolerates typos. */
+export async function buildTextIndex<Item>(
+  items: readonly Item[],
+  getNames: NameSelector<Item>,
+): Promise<TextIndex<Item>> {
+  const itemsByName = groupItemsByName(items, getNames);
+  const namesByPlainName = new Map<string, string[]>();
+  const nameIndex = new MiniSearch<string>({
+    idField: 'name',
+    fields: ['name'],
+    extractField: (name) => name,
+    tokenize: (name) => {
+      const plainName = splitWords(name).join('');
+      namesByPlainName.set(plainName, [...(namesByPlainName.get(plainName) ?? []), name]);
+      return splitName(name);
+    },
+    searchOptions: { tokenize: splitQuery, prefix: true, combineWith: 'AND' },
+  });
+  await nameIndex.addAllAsync([...itemsByName.keys()], { chunkSize: CHUNK_SIZE });
+
+  function findNames(query: string): string[] {
+    for (const editDistance of EDIT_DISTANCES) {
+      const results = nameIndex.search(query, { fuzzy: (word) => Math.min(editDistance, getMaxEditDistance(word)) });
+      if (results.length > 0) return results.map((result) => String(result.id));
+    }
+    return [];
+  }
+
+  return {
+    findMatches(query) {
+      const exactNames = namesByPlainName.get(splitWords(query).join('')) ?? [];
+      return [...new Set([...exactNames, ...findNames(query)].flatMap((name) => itemsByName.get(name) ?? []))];
+    },
+  };
+}
