@@ -5,6 +5,16 @@ export const USER_DATABASE_MIGRATIONS: string[][] = [
   [
     'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
     'CREATE TABLE favorites (kind TEXT NOT NULL, target_id TEXT NOT NULL, PRIMARY KEY (kind, target_id)) STRICT',
+    `CREATE TABLE diary_entries (
+      id TEXT PRIMARY KEY, date TEXT NOT NULL, meal TEXT NOT NULL, servings REAL NOT NULL,
+      item_id TEXT, name TEXT NOT NULL, hall_name TEXT, serving_text TEXT,
+      calories REAL, fat_g REAL, sat_fat_g REAL, carbs_g REAL, sugar_g REAL, protein_g REAL, sodium_mg REAL,
+      created_at_ms INTEGER NOT NULL, updated_at_ms INTEGER NOT NULL
+    ) STRICT`,
+    'CREATE INDEX diary_entries_by_date ON diary_entries (date, created_at_ms)',
+    `CREATE TABLE goals (
+      start_date TEXT PRIMARY KEY, calories INTEGER NOT NULL, protein_g INTEGER, carbs_g INTEGER, fat_g INTEGER
+    ) STRICT`,
   ],
 ];
 
