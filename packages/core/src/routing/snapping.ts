@@ -9,8 +9,10 @@ const MAX_GAP_M = 1000;
 const MAX_STEP_FREE_EXTRA_GAP_M = 30;
 /** An entrance counts as step-free only when a step-free path comes about as close to it as any other path. */
 const MAX_ENTRANCE_EXTRA_GAP_M = 5;
-/** A door that is farther than this from a building's marker tends to belong to another wing. */
+/** A route to a building ends this close to its marker whenever an entrance allows it. */
 export const MAX_BUILDING_DISTANCE_M = 75;
+/** Entrances farther than this from the marker belong to another wing, so the marker itself is a candidate too. */
+const MAX_ENTRANCE_DISTANCE_M = 120;
 
 const PROFILES_WITH_STAIRS: Partial<Record<Profile, Profile>> = { 'walk-step-free': 'walk', 'bike-step-free': 'bike' };
 
@@ -70,9 +72,13 @@ export function createSnapper({ plane, edges }: Graph): Snapper {
   const snapPosition = (position: Position, profile: Profile) => snapEntrance({ position, access: 'unknown' }, profile);
 
   function snapBuilding({ position, entrances }: GraphBuilding, profile: Profile): Snap[] {
-    if (entrances.length === 0) return snapPosition(position, profile);
-    const isNearby = (snap: Snap) => getPlaneDistanceM(plane, snap.position, position) <= MAX_BUILDING_DISTANCE_M;
     const snaps = entrances.flatMap((entrance) => snapEntrance(entrance, profile));
+    const hasOwnEntrance = entrances.some(
+      (entrance) => getPlaneDistanceM(plane, entrance.position, position) <= MAX_ENTRANCE_DISTANCE_M,
+    );
+    if (!hasOwnEntrance) snaps.push(...snapPosition(position, profile));
+
+    const isNearby = (snap: Snap) => getPlaneDistanceM(plane, snap.position, position) <= MAX_BUILDING_DISTANCE_M;
     if (!PROFILES_WITH_STAIRS[profile]) return preferSnaps(snaps, isNearby);
     const withoutSteps = preferSnaps(snaps, (snap) => snap.access !== 'steps');
     return preferSnaps(
