@@ -1,5 +1,5 @@
 import { parseConfig } from '../../apps/server/src/config';
-import { startServer } from '../../apps/server/src/start-server';
+import { startServer, type ProviderEndpoints } from '../../apps/server/src/start-server';
 import { createBackendEnvironment, type BackendEnvironment, type BackendOptions } from './backend-environment';
 
 export interface Backend extends Pick<BackendEnvironment, 'campusDirectory' | 'content' | 'publishContent'> {
@@ -8,11 +8,14 @@ export interface Backend extends Pick<BackendEnvironment, 'campusDirectory' | 'c
 }
 
 /** Starts the real backend in this process, on a free loopback port and a temporary copy of a campus. */
-export async function startBackend(options: BackendOptions = {}): Promise<Backend> {
+export async function startBackend(
+  options: BackendOptions = {},
+  providerEndpoints?: ProviderEndpoints,
+): Promise<Backend> {
   const { variables, dispose, ...campus } = await createBackendEnvironment(options);
   try {
     const config = parseConfig(variables);
-    const server = await startServer(config);
+    const server = await startServer(config, providerEndpoints);
     return { ...campus, url: server.url, stop: () => server.close().finally(dispose) };
   } catch (error) {
     await dispose();
