@@ -8,7 +8,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{apps,packages,dev,test}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', 'test/e2e/**'],
+          exclude: ['**/node_modules/**', 'test/{e2e,native}/**'],
           setupFiles: ['test/support/seed-property-tests.ts'],
           testTimeout: 30_000,
           hookTimeout: 30_000,
@@ -23,6 +23,7 @@ export default defineConfig({
           hookTimeout: 90_000,
         },
       },
+      { test: { name: 'native', include: ['test/native/*.test.ts'], testTimeout: 60_000, hookTimeout: 900_000 } },
     ],
   },
 });

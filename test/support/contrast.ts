@@ -1,0 +1,12 @@
+import axe from 'axe-core';
+
+function parseColor(text: string) {
+  const color = new axe.commons.color.Color();
+  color.parseString(text);
+  return color;
+}
+
+/** Returns the WCAG contrast ratio of two CSS colors; `foreground` may be translucent. */
+export function getContrastRatio(foreground: string, background: string): number {
+  return axe.commons.color.getContrast(parseColor(background), parseColor(foreground));
+}
