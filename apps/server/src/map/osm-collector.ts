@@ -1,7 +1,7 @@
 import type { OsmData, OsmNode, OsmRelation, OsmWay } from '@campus-helper/core/osm/osm-data';
 
 /** Caps the memory that a map file can take. A large campus with its town has about 100,000 elements. */
-export const MAX_ELEMENT_COUNT = 2_000_000;
+const MAX_ELEMENT_COUNT = 2_000_000;
 
 /** Gathers a parser's elements into `OsmData`, and rejects those that no valid file contains. */
 export class OsmCollector {

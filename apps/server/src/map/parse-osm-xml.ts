@@ -52,6 +52,10 @@ export function parseOsmXml(bytes: Buffer): OsmData {
     if (!isDeleted(xmlTag)) addElement(xmlTag);
     children = { nodeIds: [], members: [] };
   });
+  // When a query times out, Overpass ends the partial result normally and adds a <remark>.
+  parser.on('text', (text) => {
+    if (text.includes('runtime error:')) throw parser.makeError(`the export is incomplete: ${text.trim()}`);
+  });
 
   parser.write(new TextDecoder('utf-8', { fatal: true }).decode(bytes)).close();
   return collector.data;

@@ -5,7 +5,7 @@ import { doBoxesIntersect, type Box } from '../map/plane-geometry';
 import { getTileBox } from './map-style';
 import type { TileRenderer } from './tile-renderer';
 
-const DEFAULT_LIMITS = { maxSizeBytes: 32 * 1024 * 1024, maxPendingCount: 1024 };
+const DEFAULT_LIMITS = { maxSizeBytes: 20 * 1024 * 1024, maxPendingCount: 1024 };
 
 /** In points. A label reaches this far beyond the features at most. */
 const LABEL_MARGIN = 128;

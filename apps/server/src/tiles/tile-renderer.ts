@@ -14,13 +14,15 @@ export function createTileRenderer(scene: MapScene, onError: (error: unknown) =>
     filename: new URL('./tile-worker-entry.js', import.meta.url).href,
     workerData: scene,
     execArgv: [],
+    // Listing the installed fonts only costs memory; a character that Inter lacks still falls back to them.
+    env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: Infinity,
     stricterFIFO: true,
     // The canvas frees native memory in finalizers, which do not run while a worker blocks in Atomics.wait.
     atomics: 'disabled',
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
   pool.on('error', onError);
   return { renderTile: (tile) => pool.run(tile), close: () => pool.close() };
