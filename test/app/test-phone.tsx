@@ -11,6 +11,7 @@ import { buildContent, CAMPUS_TIME_ZONE, parseCampusTime } from '../builders/con
 import { createTestStorage } from '../support/test-storage';
 import { FakeBackend } from './fake-backend';
 import { FakeDatePicker } from './fake-date-picker';
+import { FakeFileSharing } from './fake-file-sharing';
 import { FakeLocation } from './fake-location';
 
 /** Long enough for the reads and downloads that a screen starts, and far shorter than any timeout of the app. */
@@ -41,6 +42,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 export class TestPhone {
   readonly storage = createTestStorage();
   readonly backend: FakeBackend;
+  readonly fileSharing = new FakeFileSharing();
   readonly location = new FakeLocation();
   readonly dialedUrls: string[] = [];
   readonly confirmations: Confirmation[] = [];
@@ -128,6 +130,7 @@ export class TestPhone {
           return this.canDial;
         },
       },
+      fileSharing: this.fileSharing,
       locationProvider: this.location,
       systemInterface: { isScreenReaderEnabled: async () => this.isScreenReaderEnabled, setAppearance: jest.fn() },
       ...this.options.adapters,

@@ -5,6 +5,7 @@ import { getApiUrl } from '../preview-backend';
 import { getPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
 import { databaseFiles } from './database-files';
 import { DatePicker } from './date-picker';
+import { fileSharing } from './file-sharing';
 import { locationProvider } from './location-provider';
 
 const fetchUnlessOffline: Fetch = (url, init) =>
@@ -30,6 +31,7 @@ export function createPreviewAdapters(): Adapters {
       dial: (telUrl) =>
         Promise.resolve(!getPreviewSettings().isDialingDisabled && window.confirm(`A phone would open ${telUrl}`)),
     },
+    fileSharing,
     locationProvider,
     systemInterface: {
       isScreenReaderEnabled: () => Promise.resolve(false),

@@ -16,16 +16,21 @@ export function useDiaryQuery<Value>(key: string[], read: (database: UserDatabas
   return useQuery({ queryKey: [DIARY_QUERY_KEY, ...key], queryFn: () => read(userDatabase) });
 }
 
-/** Returns a function that resolves to whether `write` succeeded. `DataProvider` reports a failure to the user. */
-export function useDiaryWrite<Input = void>(
-  write: (database: UserDatabase, input: Input) => Promise<void>,
-): (input: Input) => Promise<boolean> {
+/** Changes the diary and refreshes its queries. `DataProvider` reports a failure to the user. */
+export function useDiaryMutation<Input, Result>(write: (database: UserDatabase, input: Input) => Promise<Result>) {
   const { userDatabase } = useStores();
   const queryClient = useQueryClient();
-  const { mutateAsync } = useMutation({
+  return useMutation({
     mutationFn: (input: Input) => write(userDatabase, input),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [DIARY_QUERY_KEY] }),
   });
+}
+
+/** Returns a function that runs `write` as a diary mutation, and resolves to whether it succeeded. */
+export function useDiaryWrite<Input = void>(
+  write: (database: UserDatabase, input: Input) => Promise<void>,
+): (input: Input) => Promise<boolean> {
+  const { mutateAsync } = useDiaryMutation(write);
   return (input) =>
     mutateAsync(input).then(
       () => true,
