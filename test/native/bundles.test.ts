@@ -22,7 +22,10 @@ beforeAll(async () => {
   // Metro caches inlined EXPO_PUBLIC_ values under TMPDIR, so this export must not share a cache with a real build.
   const TMPDIR = join(REPOSITORY_ROOT, 'node_modules/.cache/check-native');
   await mkdir(TMPDIR, { recursive: true });
-  await runExpoCommand(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', outputDirectory], { ...RELEASE_VARIABLES, TMPDIR });
+  await runExpoCommand(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', outputDirectory], {
+    ...RELEASE_VARIABLES,
+    TMPDIR,
+  });
 });
 afterAll(() => rm(outputDirectory, { recursive: true }));
 

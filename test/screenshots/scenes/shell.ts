@@ -8,4 +8,11 @@ export default [
       await page.getByText('This link doesn’t work').waitFor();
     },
   },
+  {
+    name: 'about',
+    async open(page, content) {
+      await page.goto('/about');
+      await page.getByText(content.campus.name).waitFor();
+    },
+  },
 ] satisfies Scene[];

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
 import { NETWORK_FAULTS } from '../../../../test/app/fake-backend';
 import { advanceTime, launchApp, TestPhone } from '../../../../test/app/test-phone';
@@ -24,6 +24,25 @@ describe('navigation', () => {
     await pressButton('Go to Dining');
 
     expect(screen.getByText('The Commons')).toBeOnTheScreen();
+  });
+
+  test('offers a way back after a render error', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const getTimeZone = jest.fn<() => string>(() => {
+      throw new Error('Injected render error');
+    });
+    await launchApp({ url: '/about', adapters: { clock: { getTimeMs: () => Date.now(), getTimeZone } } });
+    getTimeZone.mockImplementation(() => 'America/New_York');
+
+    await pressButton('Back to Dining');
+
+    expect(screen.getByText('The Commons')).toBeOnTheScreen();
+  });
+
+  test('shows the date of the content on About', async () => {
+    await launchApp({ url: '/about' });
+
+    expect(screen.getByText('Published August 1, 2026. Last checked 12 PM.')).toBeOnTheScreen();
   });
 });
 

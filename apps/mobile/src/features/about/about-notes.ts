@@ -24,8 +24,14 @@ export const PRIVACY_NOTES: Note[] = [
 ];
 
 export const CREDITS: Note[] = [
-  { title: 'Map and directions', text: '© OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright).' },
-  { title: 'Weather', text: 'WeatherBug or the National Weather Service, as named under each forecast. Alerts come from the National Weather Service.' },
+  {
+    title: 'Map and directions',
+    text: '© OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright).',
+  },
+  {
+    title: 'Weather',
+    text: 'WeatherBug or the National Weather Service, as named under each forecast. Alerts come from the National Weather Service.',
+  },
   { title: 'Feed', text: 'Posts belong to their authors, and come from X or from their own news feeds.' },
   { title: 'Type and icons', text: 'Inter by Rasmus Andersson (SIL Open Font License) and Lucide (ISC License).' },
 ];
