@@ -2,6 +2,7 @@ import { compile } from 'html-to-text';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+const BLANK_LINES_PATTERN = /\n\s*\n/g;
 /** Images narrower than this are tracking pixels or icons. */
 const MIN_IMAGE_WIDTH = 100;
 
@@ -10,8 +11,7 @@ export interface FeedImage {
   alt?: string | undefined;
 }
 
-/** Keeps paragraphs and line breaks, decodes character references, and drops markup, captions and scripts. */
-export const convertHtmlToText = compile({
+const convertMarkup = compile({
   wordwrap: false,
   limits: { maxDepth: 50 },
   selectors: [
@@ -21,6 +21,12 @@ export const convertHtmlToText = compile({
     ...['img', 'figcaption', 'hr', 'script', 'style'].map((selector) => ({ selector, format: 'skip' })),
   ],
 });
+
+/** Keeps paragraphs and line breaks, decodes character references, and drops markup, captions and scripts. */
+export function convertHtmlToText(html: string): string {
+  // A blank line separates paragraphs in a description that has no markup.
+  return convertMarkup(html.replace(BLANK_LINES_PATTERN, '<p>')).replace(BLANK_LINES_PATTERN, '\n\n').trim();
+}
 
 export function findHtmlImages(html: string): FeedImage[] {
   return DomUtils.getElementsByTagName('img', parseDocument(html))

@@ -43,10 +43,13 @@ export function parseFeedDocument(xml: string, feedUrl: string): FeedDocument {
 }
 
 function parseXml(xml: string) {
+  const error = new ProviderError('feedUrl returned a body that is not valid RSS or Atom');
+  // The parser accepts a truncated document, whose remaining items would replace the complete list.
+  if (!/<\/(?:\w+:)?(?:rss|feed|rdf)\s*>/i.test(xml)) throw error;
   try {
     return parseFeed(xml);
   } catch {
-    throw new ProviderError('feedUrl returned a body that is not valid RSS or Atom');
+    throw error;
   }
 }
 

@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import type { Post } from '@campus-helper/core/api/feed';
+import { ProviderError } from '../providers/provider-request';
 import { convertHtmlToText, findHtmlImages } from './html-content';
 import { parseHttpUrl } from './http-url';
 import { buildLinkedText } from './linked-text';
@@ -18,8 +20,12 @@ export function parseRssPosts(xml: string, feedUrl: string): RssPost[] {
   const candidates = items.flatMap((item) => {
     const createdAt = parseDate(item.date);
     const url = parseHttpUrl(item.url, item.baseUrl) ?? siteUrl;
-    return createdAt && url ? [{ id: item.guid ?? `${url} ${createdAt}`, createdAt, url, item }] : [];
+    return createdAt && url ? [{ id: item.guid ?? hashItem(item), createdAt, url, item }] : [];
   });
+
+  if (items.length > 0 && candidates.length === 0) {
+    throw new ProviderError(`none of the ${items.length} items of feedUrl has a valid date and an HTTP(S) link`);
+  }
 
   return selectNewestPosts(candidates).map(({ item, ...identity }) => ({
     ...identity,
@@ -29,6 +35,12 @@ export function parseRssPosts(xml: string, feedUrl: string): RssPost[] {
     ...readText(item),
     ...readImage(item),
   }));
+}
+
+function hashItem({ url, date, titleHtml, summaryHtml }: FeedItem): string {
+  return createHash('sha256')
+    .update(JSON.stringify([url, date, titleHtml || summaryHtml]))
+    .digest('base64url');
 }
 
 /** Date reads both RFC 822 and RFC 3339, with the two-digit years and zone names that feeds use. */
@@ -52,9 +64,7 @@ function readText(item: FeedItem): Pick<Post, 'title' | 'text' | 'links'> {
 
 /** Truncates at a word boundary, so that no URL is cut in two. */
 function readPlainText(html: string): string {
-  const text = convertHtmlToText(html)
-    .replace(/\n\s*\n/g, '\n\n')
-    .trim();
+  const text = convertHtmlToText(html);
   if (text.length <= MAX_TEXT_LENGTH) return text;
   return `${text.slice(0, MAX_TEXT_LENGTH).replace(/\s+\S*$|\p{Surrogate}$/u, '')}…`;
 }

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { postSchema } from '@campus-helper/core/api/feed';
-import { writeFile } from 'atomically';
 import { z } from 'zod';
 import type { ProviderContext } from '../providers/provider-context';
 import { xIdSchema } from './x-schemas';
@@ -45,6 +45,8 @@ export async function readXState(path: string, logger: ProviderContext['logger']
 
 /** Replaces the file atomically, and creates its directory when needed. */
 export async function writeXState(path: string, state: XState): Promise<void> {
-  // By default the library retries a permission error for seconds, while requests wait.
-  await writeFile(path, JSON.stringify(state), { timeout: 0 });
+  const temporaryPath = `${path}.${process.pid}.tmp`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(temporaryPath, JSON.stringify(state), { flush: true });
+  await rename(temporaryPath, path);
 }

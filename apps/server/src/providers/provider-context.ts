@@ -10,7 +10,7 @@ export interface ProviderContext {
   logger: Pick<FastifyBaseLogger, 'warn' | 'error'>;
   /** Applies to each request, including its body. */
   timeoutMs: number;
-  /** How long a read waits for a refresh when older data could answer it. */
+  /** How long a read waits for a refresh when it has older data, or when the last refresh failed. */
   staleDataTimeoutMs: number;
 }
 

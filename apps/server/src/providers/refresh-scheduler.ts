@@ -45,7 +45,10 @@ export class RefreshScheduler {
     this.refreshedAtMs = options.refreshedAtMs ?? null;
   }
 
-  /** Never rejects. With `hasData`, it stops waiting for a slow refresh, which continues in the background. */
+  /**
+   * Never rejects. It waits for the whole refresh only when there is no data and no earlier failure; otherwise a slow
+   * refresh continues in the background, so that a provider that hangs does not delay the others.
+   */
   async refreshIfDue({ hasData }: { hasData: boolean }): Promise<void> {
     if (!this.pendingRefresh && this.isRefreshDue()) {
       this.pendingRefresh = this.runRefresh().finally(() => {
@@ -53,7 +56,7 @@ export class RefreshScheduler {
       });
     }
     if (!this.pendingRefresh) return;
-    if (!hasData) return this.pendingRefresh;
+    if (!hasData && !this.failure) return this.pendingRefresh;
     await Promise.race([this.pendingRefresh, delay(this.context.staleDataTimeoutMs, undefined, { ref: false })]);
   }
 

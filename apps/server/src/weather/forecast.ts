@@ -46,12 +46,15 @@ export const timestampMsSchema = z.iso.datetime({ offset: true }).transform(Date
 /** A value that is absent or out of range becomes null, never 0. */
 export const percentageSchema = z.number().min(0).max(100).transform(Math.round).nullable().catch(null);
 
-/** Turns "30% Chance of Rain" into "Chance of rain"; that percentage can disagree with the period's own. */
+/**
+ * Turns "30% Chance of Rain then Sunny" into "Chance of rain". That percentage can disagree with the period's own,
+ * and the icon shows only the first condition.
+ */
 export const conditionSchema = z
   .string()
   .nullish()
   .transform((text) => {
-    const condition = text?.replace(/^\d+%/, '').trim();
+    const condition = text?.replace(/^\d+%| then .*/g, '').trim();
     return condition ? condition.charAt(0).toUpperCase() + condition.slice(1).toLowerCase() : null;
   });
 
