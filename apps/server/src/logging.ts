@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Config } from './config';
 
 /** Returns logger options under which no line contains a key, a token, a client's address or a request's URL. */
-export function createLoggerOptions(config: Config): FastifyServerOptions['logger'] {
+export function createLoggerOptions(config: Config): Exclude<FastifyServerOptions['logger'], boolean> {
   const secrets = [config.weatherBugApiKey, config.xBearerToken]
     .filter((secret) => secret !== undefined)
     .flatMap((secret) => [secret, encodeURIComponent(secret)]);
