@@ -4,6 +4,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler, type ProfilerOnRenderCallback, type PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { AdaptersContext, type Adapters } from '../../apps/mobile/src/adapters/adapters';
+import type { AllDayEvent } from '../../apps/mobile/src/adapters/device-calendar';
 import type { Confirmation } from '../../apps/mobile/src/adapters/system';
 import { createHttpClient } from '../../apps/mobile/src/api/http-client';
 import { createHttpServices } from '../../apps/mobile/src/api/http-services';
@@ -44,6 +45,7 @@ export class TestPhone {
   readonly backend: FakeBackend;
   readonly fileSharing = new FakeFileSharing();
   readonly location = new FakeLocation();
+  readonly calendarEvents: AllDayEvent[] = [];
   readonly dialedUrls: string[] = [];
   readonly confirmations: Confirmation[] = [];
   timeZone: string;
@@ -124,6 +126,12 @@ export class TestPhone {
       },
       databaseFiles: this.storage.databaseFiles,
       DatePicker: FakeDatePicker,
+      deviceCalendar: {
+        addEvent: async (event) => {
+          this.calendarEvents.push(event);
+          return 'saved';
+        },
+      },
       dialer: {
         dial: async (telUrl) => {
           this.dialedUrls.push(telUrl);

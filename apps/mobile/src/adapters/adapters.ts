@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatabaseFiles } from './database';
 import type { DatePickerComponent } from './date-picker';
+import type { DeviceCalendar } from './device-calendar';
 import type { FileSharing } from './file-sharing';
 import type { LocationProvider } from './location';
 import type { Services } from './services';
@@ -15,6 +16,7 @@ export interface Adapters extends Services {
   connectivity: Connectivity;
   databaseFiles: DatabaseFiles;
   DatePicker: DatePickerComponent;
+  deviceCalendar: DeviceCalendar;
   dialer: Dialer;
   fileSharing: FileSharing;
   locationProvider: LocationProvider;

@@ -1,9 +1,13 @@
 import type { Services } from '../adapters/services';
 import type { HttpClient } from './http-client';
 import { createHttpContentService } from './http-content-service';
+import { createHttpFeedService } from './http-feed-service';
+import { createHttpWeatherService } from './http-weather-service';
 
 export function createHttpServices(client: HttpClient): Services {
   return {
     contentService: createHttpContentService(client),
+    feedService: createHttpFeedService(client),
+    weatherService: createHttpWeatherService(client),
   };
 }

@@ -7,7 +7,8 @@ import { useClockValue } from './use-clock';
 
 interface ResourceOptions<Value> {
   key: string;
-  maxAgeMs: number;
+  /** How long after its download an entry is stale. */
+  maxAgeMs: number | ((entry: CacheEntry<Value>) => number);
   download: (cachedValue: Value | null) => Promise<Value>;
   /** While false, only `refresh` downloads. A tab passes whether it is focused. */
   isActive?: boolean;
@@ -42,7 +43,10 @@ export function useCachedResource<Value>(options: ResourceOptions<Value>): Cache
     gcTime: Infinity,
   });
   const entry = entryQuery.data ?? null;
-  const isStale = useClockValue((nowMs) => !entry || isCacheStale(entry.fetchedAtMs, nowMs, maxAgeMs));
+  const isStale = useClockValue(
+    (nowMs) =>
+      !entry || isCacheStale(entry.fetchedAtMs, nowMs, typeof maxAgeMs === 'number' ? maxAgeMs : maxAgeMs(entry)),
+  );
 
   const downloadQuery = useQuery({
     // One query per entry: a query that had succeeded would count as fresh after the clock moves back.

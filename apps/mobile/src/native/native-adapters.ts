@@ -5,6 +5,7 @@ import { getApiUrl } from './api-url';
 import { connectivity } from './connectivity';
 import { databaseFiles } from './database-files';
 import { DatePicker } from './date-picker';
+import { deviceCalendar } from './device-calendar';
 import { fileSharing } from './file-sharing';
 import { locationProvider } from './location-provider';
 import { confirmAction, dialer, systemInterface } from './system';
@@ -17,6 +18,7 @@ export function createNativeAdapters(): Adapters {
     connectivity,
     databaseFiles,
     DatePicker,
+    deviceCalendar,
     dialer,
     fileSharing,
     locationProvider,

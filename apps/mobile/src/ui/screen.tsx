@@ -25,14 +25,17 @@ export function useScrollProps() {
 interface ScreenProps extends PropsWithChildren {
   /** A panel that stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** An absolutely positioned background, which extends under the status bar. */
+  backdrop?: ReactNode;
 }
 
 /** The frame of a screen: background, safe areas, keyboard avoidance, toasts, and a readable width on tablets. */
-export function Screen({ footer, children }: ScreenProps) {
+export function Screen({ footer, backdrop, children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
     <View className="flex-1 bg-background" style={{ paddingLeft: left, paddingRight: right }}>
+      {backdrop}
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
         <View className="w-full max-w-[680px] flex-1 self-center">

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useColors } from './theme';
+import type { ColorName } from './tokens';
 
 /** Returns a list's `refreshControl`. Its spinner shows only for a pull, not for a background refresh. */
-export function usePullToRefresh(refresh: () => Promise<unknown>) {
+export function usePullToRefresh(refresh: () => Promise<unknown>, spinnerColor: ColorName = 'textSecondary') {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -16,7 +17,7 @@ export function usePullToRefresh(refresh: () => Promise<unknown>) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={startRefresh}
-      tintColor={colors.textSecondary}
+      tintColor={colors[spinnerColor]}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surface}
     />

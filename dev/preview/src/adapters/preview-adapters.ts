@@ -1,5 +1,5 @@
 import type { Adapters } from '../../../../apps/mobile/src/adapters/adapters';
-import { createHttpClient, type Fetch } from '../../../../apps/mobile/src/api/http-client';
+import { createHttpClient } from '../../../../apps/mobile/src/api/http-client';
 import { createHttpServices } from '../../../../apps/mobile/src/api/http-services';
 import { getApiUrl } from '../preview-backend';
 import { getPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
@@ -7,15 +7,13 @@ import { databaseFiles } from './database-files';
 import { DatePicker } from './date-picker';
 import { fileSharing } from './file-sharing';
 import { locationProvider } from './location-provider';
-
-const fetchUnlessOffline: Fetch = (url, init) =>
-  getPreviewSettings().isOffline ? Promise.reject(new TypeError('The preview is set offline')) : fetch(url, init);
+import { fetchInPreview } from './preview-fetch';
 
 export function createPreviewAdapters(): Adapters {
   // The controls reload the app when they set the clock.
   const { clockOffsetMs, timeZone } = getPreviewSettings();
   return {
-    ...createHttpServices(createHttpClient(getApiUrl(), fetchUnlessOffline)),
+    ...createHttpServices(createHttpClient(getApiUrl(), fetchInPreview)),
     clock: { getTimeMs: () => Date.now() + clockOffsetMs, getTimeZone: () => timeZone },
     confirmAction: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
     connectivity: {
@@ -27,6 +25,12 @@ export function createPreviewAdapters(): Adapters {
     },
     databaseFiles,
     DatePicker,
+    deviceCalendar: {
+      addEvent({ title, startDate, endDate }) {
+        const isSaved = window.confirm(`A phone would offer to add "${title}", ${startDate} through ${endDate}`);
+        return Promise.resolve(isSaved ? 'saved' : 'closed');
+      },
+    },
     dialer: {
       dial: (telUrl) =>
         Promise.resolve(!getPreviewSettings().isDialingDisabled && window.confirm(`A phone would open ${telUrl}`)),
