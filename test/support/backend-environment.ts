@@ -1,11 +1,9 @@
-import { once } from 'node:events';
 import { cp, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { contentSchema, type Content } from '@campus-helper/core/content/schema';
 import type { Environment } from '../../apps/server/src/config';
+import { startMockServer } from '../mock-providers/mock-server';
 
 export const REPOSITORY_ROOT = resolve(import.meta.dirname, '../..');
 export const SAMPLE_CAMPUS_DIRECTORY = join(REPOSITORY_ROOT, 'dev/sample-campus');
@@ -48,10 +46,9 @@ export async function createBackendEnvironment(options: BackendOptions = {}): Pr
   const campusDirectory = join(temporaryDirectory, 'campus');
   await cp(sourceDirectory, campusDirectory, { recursive: true, dereference: true });
 
-  const failingProvider = createServer((_request, response) => response.writeHead(503).end()).listen(0, '127.0.0.1');
-  await once(failingProvider, 'listening');
-  const failingUrl = `http://127.0.0.1:${(failingProvider.address() as AddressInfo).port}`;
-  const restrictToLoopback = (url?: string) => (url && new URL(url).hostname === '127.0.0.1' ? url : failingUrl);
+  const failingProvider = await startMockServer(() => ({ status: 503 }));
+  const restrictToLoopback = (url?: string) =>
+    url && new URL(url).hostname === '127.0.0.1' ? url : failingProvider.url;
 
   async function publishContent(newContent: Content): Promise<void> {
     const feedAccounts = newContent.feedAccounts.map((account) =>
@@ -78,7 +75,7 @@ export async function createBackendEnvironment(options: BackendOptions = {}): Pr
     content,
     publishContent,
     async dispose() {
-      failingProvider.close().closeAllConnections();
+      failingProvider.close();
       await rm(temporaryDirectory, { recursive: true, force: true });
     },
   };
