@@ -1,29 +1,18 @@
 import { createHash } from 'node:crypto';
 import type { MapInfo, ThemedTile } from '@campus-helper/core/api/map';
-import type { Building } from '@campus-helper/core/content/schema';
-import type { Bounds } from '@campus-helper/core/geo/coordinates';
-import { buildGraph } from '@campus-helper/core/routing/build-graph';
-import { decodeGraph, encodeGraph } from '@campus-helper/core/routing/graph-format';
+import { decodeGraph } from '@campus-helper/core/routing/graph-format';
 import { createRouter, type Router } from '@campus-helper/core/routing/router';
 import type { FastifyBaseLogger } from 'fastify';
 import { createStaticBody, type StaticBody } from '../static-body';
-import { createScene, getSceneExtent } from '../tiles/map-scene';
 import { MAX_ZOOM, MIN_ZOOM, STYLE_FINGERPRINT, TILE_SIZE_PX } from '../tiles/map-style';
 import { OfflineTiles } from '../tiles/offline-tiles';
 import { TileCache } from '../tiles/tile-cache';
 import { createTileRenderer } from '../tiles/tile-renderer';
-import { formatFootprints, matchFootprints } from './footprints';
-import { parseMapFile, type MapFile } from './load-osm';
-import { extractFeatures } from './map-features';
+import { createWorkerPool } from '../worker-pool';
+import type { MapData, MapSource } from './map-build-worker';
 
 const ATTRIBUTION = '© OpenStreetMap contributors';
 const VERSION_LENGTH = 16;
-
-/** The parts of the content file that a map depends on. */
-export interface MapContent {
-  bounds: Bounds;
-  buildings: Building[];
-}
 
 /** Everything that the backend serves under one `mapVersion`. */
 export interface CampusMap {
@@ -38,26 +27,20 @@ export interface CampusMap {
   close(): Promise<void>;
 }
 
-export async function buildCampusMap(file: MapFile, content: MapContent, log: FastifyBaseLogger): Promise<CampusMap> {
-  const osm = await parseMapFile(file);
-  const graphBytes = encodeGraph(buildGraph(osm, content));
+export async function buildCampusMap(source: MapSource, log: FastifyBaseLogger): Promise<CampusMap> {
+  const { file, bounds, buildings } = source;
+  const { graphBytes, footprintsJson, sceneBytes, extent } = await buildMapDataInWorker(source);
+  const bodies = Promise.all([createStaticBody(graphBytes), createStaticBody(footprintsJson)]);
   // Routing on the decoded bytes gives the backend exactly the graph that phones download.
   const router = createRouter(decodeGraph(graphBytes));
-
-  const features = extractFeatures(osm);
-  const footprintsById = matchFootprints(content.buildings, features.areas);
-  const footprintsJson = JSON.stringify(formatFootprints(footprintsById));
-  const [graphBody, footprintsBody] = await Promise.all([
-    createStaticBody(graphBytes),
-    createStaticBody(footprintsJson),
-  ]);
-  const mapVersion = hashParts([file.bytes, JSON.stringify(content), STYLE_FINGERPRINT, graphBytes, footprintsJson]);
+  const [graphBody, footprintsBody] = await bodies;
+  const contentJson = JSON.stringify({ bounds, buildings });
+  const mapVersion = hashParts([file.bytes, contentJson, STYLE_FINGERPRINT, graphBytes, footprintsJson]);
 
   const logRenderError = (error: unknown) => log.error({ err: error }, 'Tile rendering failed');
-  const scene = createScene(features, content.buildings, footprintsById);
-  const renderer = createTileRenderer(scene, logRenderError);
-  const tileCache = new TileCache(renderer.renderTile, getSceneExtent(scene));
-  const offlineTiles = new OfflineTiles(content.bounds, (tile) => tileCache.getTile(tile));
+  const renderer = createTileRenderer(sceneBytes, logRenderError);
+  const tileCache = new TileCache(renderer.renderTile, extent);
+  const offlineTiles = new OfflineTiles(bounds, (tile) => tileCache.getTile(tile));
 
   function getInfo(): MapInfo {
     const offline = offlineTiles.getSummary();
@@ -67,7 +50,7 @@ export async function buildCampusMap(file: MapFile, content: MapContent, log: Fa
       maxZoom: MAX_ZOOM,
       tileSize: TILE_SIZE_PX,
       attribution: ATTRIBUTION,
-      bounds: content.bounds,
+      bounds,
       offline: { ...offline, sizeBytes: offline.sizeBytes + graphBytes.length + footprintsBody.identity.length },
     };
   }
@@ -85,6 +68,16 @@ export async function buildCampusMap(file: MapFile, content: MapContent, log: Fa
       return renderer.close();
     },
   };
+}
+
+/** A worker keeps requests flowing during a rebuild, and its exit frees the memory of the parsed map file. */
+async function buildMapDataInWorker(source: MapSource): Promise<MapData> {
+  const pool = createWorkerPool<MapSource, MapData>(new URL('./map-build-worker.ts', import.meta.url));
+  try {
+    return await pool.run(source);
+  } finally {
+    await pool.destroy();
+  }
 }
 
 function hashParts(parts: (string | Uint8Array)[]): string {

@@ -7,17 +7,15 @@ import { parseOsmXml } from './parse-osm-xml';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-const MAP_FORMATS = [
-  { fileName: 'map.osm.pbf', name: 'OpenStreetMap PBF', maxSizeMb: 16, parseBytes: parseOsmPbf },
-  { fileName: 'map.osm', name: 'OpenStreetMap XML', maxSizeMb: 128, parseBytes: parseOsmXml },
-];
+const PBF_FORMAT = { fileName: 'map.osm.pbf', name: 'OpenStreetMap PBF', maxSizeMb: 16, parseBytes: parseOsmPbf };
+const XML_FORMAT = { fileName: 'map.osm', name: 'OpenStreetMap XML', maxSizeMb: 128, parseBytes: parseOsmXml };
+const MAP_FORMATS = [PBF_FORMAT, XML_FORMAT];
 
 export const MAP_FILE_NAMES = MAP_FORMATS.map(({ fileName }) => fileName);
 
 export interface MapFile {
   path: string;
-  bytes: Buffer;
-  format: (typeof MAP_FORMATS)[number];
+  bytes: Uint8Array;
 }
 
 /** The message names the file and the cause, and is meant for the content maintainer. */
@@ -47,13 +45,14 @@ export async function readMapFile(campusDirectory: string): Promise<MapFile> {
       const sizeMb = Math.ceil(size / BYTES_PER_MB);
       throw new Error(`the file has ${sizeMb} MB and the limit is ${format.maxSizeMb} MB; export a smaller area`);
     }
-    return { path, format, bytes: await readFile(path) };
+    return { path, bytes: await readFile(path) };
   } catch (cause) {
     throw new MapFileError(`${path}: ${describeCause(cause)}`, { cause });
   }
 }
 
-export async function parseMapFile({ path, format, bytes }: MapFile): Promise<OsmData> {
+export async function parseMapFile({ path, bytes }: MapFile): Promise<OsmData> {
+  const format = path.endsWith(PBF_FORMAT.fileName) ? PBF_FORMAT : XML_FORMAT;
   let osm: OsmData;
   try {
     osm = await format.parseBytes(bytes);

@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ContentStore } from '../content/content-store';
 import { pollFile, readFileSignature } from '../content/poll-file';
-import { buildCampusMap, type CampusMap, type MapContent } from './campus-map';
+import { buildCampusMap, type CampusMap } from './campus-map';
 import { MAP_FILE_NAMES, readMapFile, type MapFile } from './load-osm';
+import type { MapSource } from './map-build-worker';
 
 export interface MapStatus {
   mapVersion: string;
@@ -32,22 +33,22 @@ export async function openMapStore(
     }),
   );
   let source = getSource(await readMapFile(campusDirectory));
-  let map = await buildCampusMap(source.file, source.content, log);
+  let map = await buildCampusMap(source, log);
   let rejection: string | null = null;
   let pendingRefresh = Promise.resolve();
   let isClosed = false;
   log.info({ mapVersion: map.mapVersion }, 'Map loaded');
 
-  function getSource(file: MapFile): { file: MapFile; content: MapContent } {
+  function getSource(file: MapFile): MapSource {
     const { campus, buildings } = contentStore.getContent();
-    return { file, content: { bounds: campus.bounds, buildings } };
+    return { file, bounds: campus.bounds, buildings };
   }
 
   async function rebuildIfChanged(file: MapFile): Promise<void> {
     const newSource = getSource(file);
     if (isClosed || isDeepStrictEqual(newSource, source)) return;
     const previousMap = map;
-    map = await buildCampusMap(newSource.file, newSource.content, log);
+    map = await buildCampusMap(newSource, log);
     source = newSource;
     log.info({ mapVersion: map.mapVersion }, 'Map loaded');
     await previousMap.close();

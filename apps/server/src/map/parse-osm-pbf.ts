@@ -14,7 +14,7 @@ type PbfElement = { id: number; tags?: OsmTags } & (
   | { type: 'relation'; members: OsmRelation['members'] }
 );
 
-export async function parseOsmPbf(bytes: Buffer): Promise<OsmData> {
+export async function parseOsmPbf(bytes: Uint8Array): Promise<OsmData> {
   const collector = new OsmCollector();
   // OSMTransform throws from write(). An iterable source turns that into a rejection; a file stream would not.
   await pipeline([bytes], new OSMTransform({ writeRaw: true }), async (blocks: AsyncIterable<unknown>) => {

@@ -10,7 +10,7 @@ interface ElementChildren {
 }
 
 /** Parses OSM XML as openstreetmap.org, Overpass and JOSM write it. */
-export function parseOsmXml(bytes: Buffer): OsmData {
+export function parseOsmXml(bytes: Uint8Array): OsmData {
   const collector = new OsmCollector();
   const parser = new SaxesParser();
   let children: ElementChildren = { nodeIds: [], members: [] };

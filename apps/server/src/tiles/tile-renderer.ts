@@ -1,6 +1,5 @@
 import type { ThemedTile } from '@campus-helper/core/api/map';
-import { Piscina } from 'piscina';
-import type { MapScene } from './map-scene';
+import { createWorkerPool } from '../worker-pool';
 
 export interface TileRenderer {
   renderTile: (tile: ThemedTile) => Promise<Uint8Array>;
@@ -9,15 +8,11 @@ export interface TileRenderer {
 }
 
 /** Renders tiles in order on one worker thread, which starts with the first tile and restarts after a crash. */
-export function createTileRenderer(scene: MapScene, onError: (error: unknown) => void): TileRenderer {
-  const pool = new Piscina<ThemedTile, Uint8Array>({
-    filename: new URL('./tile-worker-entry.js', import.meta.url).href,
-    workerData: scene,
-    execArgv: [],
+export function createTileRenderer(sceneBytes: Uint8Array, onError: (error: unknown) => void): TileRenderer {
+  const pool = createWorkerPool<ThemedTile, Uint8Array>(new URL('./tile-worker.ts', import.meta.url), {
+    workerData: sceneBytes,
     // Listing the installed fonts only costs memory; a character that Inter lacks still falls back to them.
     env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
-    minThreads: 0,
-    maxThreads: 1,
     idleTimeout: Infinity,
     stricterFIFO: true,
     // The canvas frees native memory in finalizers, which do not run while a worker blocks in Atomics.wait.

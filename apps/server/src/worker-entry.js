@@ -2,6 +2,7 @@
 import { register } from 'tsx/esm/api';
 
 register();
-const { renderTile } = await import('./tile-worker');
+const moduleUrl = process.argv.at(-1);
+const { default: runTask } = await import(moduleUrl);
 
-export default renderTile;
+export default runTask;
