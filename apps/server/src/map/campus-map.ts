@@ -72,7 +72,9 @@ export async function buildCampusMap(source: MapSource, log: FastifyBaseLogger):
 
 /** A worker keeps requests flowing during a rebuild, and its exit frees the memory of the parsed map file. */
 async function buildMapDataInWorker(source: MapSource): Promise<MapData> {
-  const pool = createWorkerPool<MapSource, MapData>(new URL('./map-build-worker.ts', import.meta.url));
+  const pool = createWorkerPool<MapSource, MapData>(new URL('./map-build-worker.ts', import.meta.url), {
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
+  });
   try {
     return await pool.run(source);
   } finally {

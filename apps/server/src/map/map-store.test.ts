@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Content } from '@campus-helper/core/content/schema';
 import Fastify from 'fastify';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { buildBuilding } from '../../../../test/builders/content';
 import { createBackendEnvironment } from '../../../../test/support/backend-environment';
 import { openMapStore } from './map-store';
@@ -33,6 +33,16 @@ async function openStore() {
     pollRejection: () => expect.poll(() => store.getStatus().rejection, RELOAD_TIMEOUT),
   };
 }
+
+test('the store does not open with a truncated map file, and names it', async () => {
+  const { campusDirectory, content, dispose } = await createBackendEnvironment();
+  onTestFinished(dispose);
+  await writeFile(join(campusDirectory, 'map.osm'), '<osm><node');
+
+  const opening = openMapStore(campusDirectory, { getContent: () => content, subscribe: vi.fn() }, Fastify().log);
+
+  await expect(opening).rejects.toThrow(`${join(campusDirectory, 'map.osm')}: truncated or invalid`);
+});
 
 test('the same files give the same mapVersion after a restart', async () => {
   const [first, second] = [await openStore(), await openStore()];

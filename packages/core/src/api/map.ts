@@ -19,7 +19,7 @@ export const mapInfoSchema = z.object({
   bounds: boundsSchema,
   offline: z.object({
     maxZoom: zoomSchema,
-    /** The tiles of `listOfflineTiles`, the graph and the footprints together. */
+    /** The tiles of `listOfflineTiles`, the graph and the footprints together, as stored on the phone. */
     sizeBytes: z.int().nonnegative(),
     /** True for a short time after a map change, while the backend is still rendering the tiles. */
     isSizeEstimated: z.boolean(),
