@@ -1,5 +1,4 @@
-import type { RouteRequest } from '@campus-helper/core/api/route';
-import { TRAVEL_MODES } from '@campus-helper/core/api/route';
+import { TRAVEL_MODES, type RouteRequest } from '@campus-helper/core/api/route';
 import { z } from 'zod';
 import { ApiError } from '../api-error';
 

@@ -115,6 +115,12 @@ describe('progress', () => {
     });
   });
 
+  test('keeps up on the way back along the other side of a street', () => {
+    const route = findFixtureRoute({ ways: [buildWay('0,0 200,0 200,15 0,15')] }, [0, 0], [0, 15]);
+
+    expect(getFinalState(route, buildTrace('0,0 200,0 200,15 160,15')).progressM).toBeCloseTo(255, 0);
+  });
+
   test('follows a route that doubles back to its end', () => {
     assertForSeeds((seed) => {
       const fixes = buildTrace('0,0 200,0 200,4 0,4', { noiseM: 10, seed });
@@ -194,6 +200,13 @@ describe('arrival', () => {
 
     expect(state.status).toBe('arrived');
     expect(getGuidanceProgress(state)).toMatchObject({ remainingDistanceM: 0, remainingDurationS: 0 });
+  });
+
+  test.each([
+    { accuracyM: 5, status: 'on-route' },
+    { accuracyM: 25, status: 'arrived' },
+  ])('20 m before the end with an accuracy of $accuracyM m is $status', ({ accuracyM, status }) => {
+    expect(getFinalState(LEFT_TURN_ROUTE, [buildFix([200, 180], accuracyM)]).status).toBe(status);
   });
 
   test('is final', () => {

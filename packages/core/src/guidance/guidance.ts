@@ -12,7 +12,9 @@ const MAX_ACCURACY_M = 60;
 const CONFIRMATION_COUNT = 4;
 /** A step stays the next one until the traveler is this far past its maneuver. */
 const STEP_PASSED_M = 4;
-const ARRIVAL_RADIUS_M = 12;
+/** The arrival radius is the reported accuracy, within these limits. */
+const MIN_ARRIVAL_RADIUS_M = 12;
+const MAX_ARRIVAL_RADIUS_M = 25;
 
 export interface PositionFix extends Coordinates {
   /** The radius of uncertainty that the phone reports. */
@@ -62,9 +64,10 @@ function addUnmatchedFix(state: GuidanceState, gapM: number, toleranceM: number)
   return { ...state, closestGapM, strayCount, status: strayCount >= CONFIRMATION_COUNT ? 'off-route' : state.status };
 }
 
-function hasArrived(track: Track, progressM: number, position: Position): boolean {
+function hasArrived(track: Track, progressM: number, position: Position, accuracyM: number): boolean {
+  const radiusM = Math.min(Math.max(accuracyM, MIN_ARRIVAL_RADIUS_M), MAX_ARRIVAL_RADIUS_M);
   const distanceToEndM = getPlaneDistanceM(track.plane, position, getTrackPosition(track, track.lengthM));
-  return track.lengthM - progressM <= ARRIVAL_RADIUS_M && distanceToEndM <= 2 * ARRIVAL_RADIUS_M;
+  return track.lengthM - progressM <= radiusM && distanceToEndM <= 2 * radiusM;
 }
 
 /** Returns the state after one more position. `fixes.reduce(updateGuidance, startGuidance(route))` replays a trip. */
@@ -84,7 +87,7 @@ export function updateGuidance(state: GuidanceState, fix: PositionFix): Guidance
   // Noise must not move the progress back. A match that is farther back than noise explains undoes a false jump.
   const isNoise = match.offsetM < state.progressM && state.progressM - match.offsetM <= 2 * toleranceM;
   const progressM = isNoise ? state.progressM : match.offsetM;
-  const isAtEnd = hasArrived(state.track, progressM, position);
+  const isAtEnd = hasArrived(state.track, progressM, position, accuracyM);
   return {
     status: isAtEnd ? 'arrived' : 'on-route',
     track: state.track,

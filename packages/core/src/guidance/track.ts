@@ -79,7 +79,8 @@ export function listNearestPoints(track: Track, position: Position, minOffsetM: 
 
 /**
  * Matches a position to the first pass of the route that comes within `toleranceM` of it. A later pass counts only
- * once the earlier one is out of reach, which is why a route that doubles back does not skip ahead.
+ * once the traveler has progressed to it or the earlier one is out of reach, so a route that doubles back does not
+ * skip ahead.
  */
 export function matchPosition(
   points: ReturnType<typeof listNearestPoints>,
@@ -91,8 +92,9 @@ export function matchPosition(
 
   const getCost = ({ offsetM, gapM }: typeof firstPoint) =>
     gapM + COST_PER_M_ALONG_ROUTE * Math.abs(offsetM - previousOffsetM);
+  const maxOffsetM = Math.max(firstPoint.offsetM + 2 * toleranceM, previousOffsetM + toleranceM);
   const { offsetM } = reachablePoints
-    .filter((point) => point.offsetM <= firstPoint.offsetM + 2 * toleranceM)
+    .filter((point) => point.offsetM <= maxOffsetM)
     .reduce((best, point) => (getCost(point) < getCost(best) ? point : best));
   return { offsetM, minOffsetM: firstPoint.offsetM - toleranceM };
 }

@@ -3,7 +3,7 @@ import type { Edge, Profile, Traversal } from './graph';
 import type { Snap } from './snapping';
 
 /** A shorter piece of an edge at either end of a route is only the rounding of the snapped position. */
-const MIN_END_LEG_M = 0.3;
+export const MIN_END_LEG_M = 0.3;
 
 /** The travel along one edge, or along a part of it at either end of a route. */
 export interface Leg {

@@ -1,5 +1,5 @@
 import type { Edge, Profile } from './graph';
-import { appendLeg, createItinerary, getTraversal, type Itinerary } from './itinerary';
+import { appendLeg, createItinerary, getTraversal, MIN_END_LEG_M, type Itinerary } from './itinerary';
 import type { Hierarchy } from './search/hierarchy';
 import { createPathSearch, type Terminal } from './search/path-search';
 import type { Snap } from './snapping';
@@ -22,6 +22,12 @@ export function createPlanner(hierarchy: Hierarchy, edges: Edge[], profile: Prof
     return traversal ? traversal.costPerM * lengthM : Infinity;
   }
 
+  /** A snap at the very end of a one-way edge is at that node, whichever way the edge leads. */
+  function getEndLegCost(edge: Edge, isForward: boolean, lengthM: number): number {
+    const cost = getTravelCost(edge, isForward, lengthM);
+    return cost === Infinity && lengthM < MIN_END_LEG_M ? 0 : cost;
+  }
+
   const arcCosts = new Float64Array(2 * edges.length);
   edges.forEach((edge, index) => {
     arcCosts[2 * index] = getTravelCost(edge, true, edge.lengthM);
@@ -34,8 +40,8 @@ export function createPlanner(hierarchy: Hierarchy, edges: Edge[], profile: Prof
     for (const snap of snaps) {
       const { edge, offsetM, gapM } = snap;
       const gapCost = gapM * GAP_COST_PER_M;
-      const fromNodeCost = gapCost + getTravelCost(edge, !isStart, offsetM);
-      const toNodeCost = gapCost + getTravelCost(edge, isStart, edge.lengthM - offsetM);
+      const fromNodeCost = gapCost + getEndLegCost(edge, !isStart, offsetM);
+      const toNodeCost = gapCost + getEndLegCost(edge, isStart, edge.lengthM - offsetM);
       terminals.push(
         { node: edge.fromNode, cost: fromNodeCost, snap, isForward: !isStart },
         { node: edge.toNode, cost: toNodeCost, snap, isForward: isStart },
@@ -53,8 +59,7 @@ export function createPlanner(hierarchy: Hierarchy, edges: Edge[], profile: Prof
         if (start.edge !== end.edge) continue;
         const isForward = end.offsetM >= start.offsetM;
         const lengthM = Math.abs(end.offsetM - start.offsetM);
-        const travelCost = lengthM === 0 ? 0 : getTravelCost(start.edge, isForward, lengthM);
-        const cost = (start.gapM + end.gapM) * GAP_COST_PER_M + travelCost;
+        const cost = (start.gapM + end.gapM) * GAP_COST_PER_M + getEndLegCost(start.edge, isForward, lengthM);
         if (cost > cheapestCost || cost === Infinity) continue;
         cheapestCost = cost;
         cheapest = createItinerary(start, end);

@@ -18,5 +18,5 @@ export function listRoughStretches(legs: Leg[], landmarks: (string | null)[]): R
     if (currentStretch) currentStretch.distanceM += leg.lengthM;
     else stretches.push({ name: getStretchName(leg, landmarks), surface, distanceM: leg.lengthM });
   });
-  return stretches.map((stretch) => ({ ...stretch, distanceM: Math.ceil(stretch.distanceM) }));
+  return stretches.map((stretch) => ({ ...stretch, distanceM: Math.max(1, Math.round(stretch.distanceM)) }));
 }

@@ -31,6 +31,11 @@ function getProfile({ mode, avoidStairs }: RouteRequest): Profile {
   return avoidStairs ? 'bike-step-free' : 'bike';
 }
 
+/** Without any leg, the route would be the straight line from the foot of the stairs to their top. */
+function isOnlyAcrossSteps({ legs, start, end }: Itinerary): boolean {
+  return legs.length === 0 && start.mayHaveSteps !== end.mayHaveSteps;
+}
+
 export function createRouter(graph: Graph): Router {
   const hierarchy = buildHierarchy(graph.nodeCount, graph.edges);
   const edgesByNode = groupEdgesByNode(graph.nodeCount, graph.edges);
@@ -66,7 +71,9 @@ export function createRouter(graph: Graph): Router {
     const ends = listSnaps(request.to, request.toBuildingId, profile);
     if (!ends) return { kind: 'failed', code: 'destination_off_campus' };
     const itinerary = getProfileState(profile).planItinerary(starts, ends);
-    return itinerary ? { kind: 'found', itinerary } : { kind: 'failed', code: 'no_route' };
+    return itinerary && !isOnlyAcrossSteps(itinerary)
+      ? { kind: 'found', itinerary }
+      : { kind: 'failed', code: 'no_route' };
   }
 
   function getRouteLine(itinerary: Itinerary, { fromBuildingId, toBuildingId }: RouteRequest): RouteLine {

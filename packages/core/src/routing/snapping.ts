@@ -7,8 +7,8 @@ import { isOpen, type Edge, type Entrance, type Graph, type GraphBuilding, type 
 const MAX_GAP_M = 1000;
 /** When the nearest path has steps, a step-free one may be this much farther away; beyond that there is no route. */
 const MAX_STEP_FREE_EXTRA_GAP_M = 30;
-/** An entrance counts as step-free only when a step-free path comes about as close to it as any other path. */
-const MAX_ENTRANCE_EXTRA_GAP_M = 5;
+/** A gap counts as free of steps only when a step-free path comes about as close as any other path. */
+const MAX_STEPLESS_EXTRA_GAP_M = 5;
 /** A route to a building ends this close to its marker whenever an entrance allows it. */
 export const MAX_BUILDING_DISTANCE_M = 75;
 /** Entrances farther than this from the marker belong to another wing, so the marker itself is a candidate too. */
@@ -28,6 +28,8 @@ export interface Snap {
   requested: Position;
   /** From `requested` to `position`. */
   gapM: number;
+  /** For a step-free profile: a path with steps comes closer, so those steps may lie in the gap. */
+  mayHaveSteps: boolean;
   access: EntranceAccess;
 }
 
@@ -63,10 +65,9 @@ export function createSnapper({ plane, edges }: Graph): Snapper {
     const position = interpolatePosition(segmentStart, getPoint(edge.points, segmentIndex + 1), fraction);
     const segmentOffsetM = getLineLengthM(plane, edge.points.slice(0, segmentIndex + 1));
     const offsetM = Math.min(edge.lengthM, segmentOffsetM + getPlaneDistanceM(plane, segmentStart, position));
-    const isApproachDoubtful = access === 'step-free' && extraGapM > MAX_ENTRANCE_EXTRA_GAP_M;
-    return [
-      { edge, segmentIndex, position, offsetM, requested, gapM, access: isApproachDoubtful ? 'unknown' : access },
-    ];
+    const mayHaveSteps = extraGapM > MAX_STEPLESS_EXTRA_GAP_M;
+    const reportedAccess = mayHaveSteps && access === 'step-free' ? 'unknown' : access;
+    return [{ edge, segmentIndex, position, offsetM, requested, gapM, mayHaveSteps, access: reportedAccess }];
   }
 
   const snapPosition = (position: Position, profile: Profile) => snapEntrance({ position, access: 'unknown' }, profile);

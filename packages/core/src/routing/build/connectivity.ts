@@ -1,60 +1,57 @@
 import { groupEdgesByNode } from '../adjacency';
 import { isOpen, PROFILES, type Edge, type Profile, type WayType } from '../graph';
 
-/** Returns the nodes that `root` reaches or, with `isReversed`, the nodes that reach it. Skips `excluded` nodes. */
-function listReachableNodes(
-  edgesByNode: Edge[][],
-  profile: Profile,
-  root: number,
-  { isReversed, excluded }: { isReversed: boolean; excluded: Uint8Array },
-): Set<number> {
-  // A Set's iterator also visits the items that are added during the iteration.
-  const reached = new Set([root]);
-  for (const node of reached) {
-    for (const edge of edgesByNode[node] ?? []) {
-      const { forward, backward } = edge.type.traversals[profile];
-      const isAtStart = edge.fromNode === node;
-      const neighbor = isAtStart ? edge.toNode : edge.fromNode;
-      if ((isAtStart === isReversed ? backward : forward) && !excluded[neighbor]) reached.add(neighbor);
-    }
-  }
-  return reached;
-}
+/** Returns, by node, the lowest node of its strongly connected component. */
+function labelComponents(edgesByNode: Edge[][], profile: Profile): Int32Array {
+  const components = new Int32Array(edgesByNode.length).fill(-1);
+  const reachedFrom = new Int32Array(edgesByNode.length).fill(-1);
 
-/** Returns the nodes of the strongly connected component that has the greatest length of open edges. */
-function findMainComponent(edgesByNode: Edge[][], profile: Profile): Set<number> {
-  const excluded = new Uint8Array(edgesByNode.length);
-  let mainComponent = new Set<number>();
-  let mainLengthM = 0;
-  for (let root = 0; root < edgesByNode.length; root++) {
-    if (excluded[root]) continue;
-    const component = listReachableNodes(edgesByNode, profile, root, { isReversed: false, excluded });
-    const ancestors = listReachableNodes(edgesByNode, profile, root, { isReversed: true, excluded });
-    for (const node of component) if (!ancestors.has(node)) component.delete(node);
-
-    let lengthM = 0;
-    for (const node of component) {
-      excluded[node] = 1;
-      for (const edge of edgesByNode[node] ?? []) {
-        const isInside = edge.fromNode === node && component.has(edge.toNode);
-        if (isInside && isOpen(edge.type.traversals[profile])) lengthM += edge.lengthM;
+  /** Writes `root` into `labels` for each accepted node that it reaches or, with `isReversed`, that reaches it. */
+  function spreadLabel(labels: Int32Array, root: number, isReversed: boolean, isAccepted: (node: number) => boolean) {
+    labels[root] = root;
+    const stack = [root];
+    for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
+      for (const { fromNode, toNode, type } of edgesByNode[node] ?? []) {
+        const isAtStart = fromNode === node;
+        const neighbor = isAtStart ? toNode : fromNode;
+        if (labels[neighbor] === root || !isAccepted(neighbor)) continue;
+        const { forward, backward } = type.traversals[profile];
+        if (!(isAtStart === isReversed ? backward : forward)) continue;
+        labels[neighbor] = root;
+        stack.push(neighbor);
       }
     }
-    if (lengthM > mainLengthM) [mainComponent, mainLengthM] = [component, lengthM];
   }
-  return mainComponent;
+
+  for (let root = 0; root < edgesByNode.length; root++) {
+    if (components[root] !== -1) continue;
+    spreadLabel(reachedFrom, root, false, (node) => components[node] === -1);
+    spreadLabel(components, root, true, (node) => reachedFrom[node] === root);
+  }
+  return components;
+}
+
+/** Returns the component with the greatest length of edges. */
+function findMainComponent(edges: Edge[], components: Int32Array): number {
+  const lengthsM = new Float64Array(components.length);
+  for (const { fromNode, toNode, lengthM } of edges) {
+    const component = components[fromNode] ?? 0;
+    if (component === components[toNode]) lengthsM[component] = (lengthsM[component] ?? 0) + lengthM;
+  }
+  return lengthsM.indexOf(lengthsM.reduce((maxM, lengthM) => Math.max(maxM, lengthM), 0));
 }
 
 /** For each profile, closes the edges outside its main network, so that no position snaps to an isolated path. */
 export function closeDisconnectedEdges(nodeCount: number, edges: Edge[]): void {
   const edgesByNode = groupEdgesByNode(nodeCount, edges);
   for (const profile of PROFILES) {
-    const mainComponent = findMainComponent(edgesByNode, profile);
+    const openEdges = edges.filter((edge) => isOpen(edge.type.traversals[profile]));
+    const components = labelComponents(edgesByNode, profile);
+    const mainComponent = findMainComponent(openEdges, components);
     const closedTypes = new Map<WayType, WayType>();
-    for (const edge of edges) {
-      const { type } = edge;
-      const isConnected = mainComponent.has(edge.fromNode) && mainComponent.has(edge.toNode);
-      if (isConnected || !isOpen(type.traversals[profile])) continue;
+    for (const edge of openEdges) {
+      const { fromNode, toNode, type } = edge;
+      if (components[fromNode] === mainComponent && components[toNode] === mainComponent) continue;
       edge.type = closedTypes.get(type) ?? {
         ...type,
         traversals: { ...type.traversals, [profile]: { forward: null, backward: null } },

@@ -40,24 +40,34 @@ export function computeShortcuts(hierarchy: Hierarchy, edges: NodePair[], arcCos
   const shortcuts = addArcs(hierarchy, edges, arcCosts);
   const { costs, firstParts, secondParts } = shortcuts;
 
-  function offerDetour(shortcut: number, firstPart: number, secondPart: number): void {
-    const cost = (costs[firstPart] ?? Infinity) + (costs[secondPart] ?? Infinity);
-    if (cost >= (costs[shortcut] ?? 0)) return;
+  function setDetour(shortcut: number, cost: number, firstPart: number, secondPart: number): void {
     costs[shortcut] = cost;
     firstParts[shortcut] = firstPart;
     secondParts[shortcut] = secondPart;
   }
 
-  // Any two links of a node form a triangle with the link between their upper nodes. Links are ordered by lower
-  // node, so the costs of those two are final when their turn comes.
+  // Any two links of a node, `low` and `high`, form a triangle with the link `top` between their upper nodes.
+  // Links are ordered by lower node, so the costs of `low` and `high` are final when their turn comes.
   for (let lowLink = 0; lowLink < upperNodes.length; lowLink++) {
+    const lowUp = 2 * lowLink + UPWARD;
+    const lowDown = 2 * lowLink + DOWNWARD;
+    const lowUpCost = costs[lowUp] ?? Infinity;
+    const lowDownCost = costs[lowDown] ?? Infinity;
+    if (lowUpCost === Infinity && lowDownCost === Infinity) continue;
+
     const endLink = firstLinks[(lowerNodes[lowLink] ?? 0) + 1] ?? 0;
     let topLink = firstLinks[upperNodes[lowLink] ?? 0] ?? 0;
     for (let highLink = lowLink + 1; highLink < endLink; highLink++) {
       const highNode = upperNodes[highLink];
       while (upperNodes[topLink] !== highNode) topLink++;
-      offerDetour(2 * topLink + UPWARD, 2 * lowLink + DOWNWARD, 2 * highLink + UPWARD);
-      offerDetour(2 * topLink + DOWNWARD, 2 * highLink + DOWNWARD, 2 * lowLink + UPWARD);
+      const topUp = 2 * topLink + UPWARD;
+      const topDown = 2 * topLink + DOWNWARD;
+      const highUp = 2 * highLink + UPWARD;
+      const highDown = 2 * highLink + DOWNWARD;
+      const upCost = lowDownCost + (costs[highUp] ?? Infinity);
+      const downCost = (costs[highDown] ?? Infinity) + lowUpCost;
+      if (upCost < (costs[topUp] ?? 0)) setDetour(topUp, upCost, lowDown, highUp);
+      if (downCost < (costs[topDown] ?? 0)) setDetour(topDown, downCost, highDown, lowUp);
     }
   }
   return shortcuts;

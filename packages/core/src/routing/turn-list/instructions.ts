@@ -103,6 +103,7 @@ function addStairs(instructions: Instruction[], leg: Leg, gapM: number): void {
 }
 
 function addJunction(instructions: Instruction[], previousLeg: Leg, leg: Leg, junctionEdges: Edge[]): void {
+  if (junctionEdges.length <= 2) return;
   const street = findCrossedStreet(previousLeg, leg, junctionEdges);
   if (street) addCrossing(instructions, leg, street);
   // Nobody who is told to cross a street mistakes it for the route.

@@ -56,11 +56,11 @@ function getDeparturePhrase(leg: Leg): Phrase {
   return { text, maneuver: 'depart', isNamed: way !== '' };
 }
 
-function describeStairs({ edge, isForward, traversal }: Leg, staircaseCount: number): string {
+function describeStairs({ edge, isForward, traversal }: Leg, staircaseCount: number, isBikeNamed: boolean): string {
   const { incline } = edge.type;
   const direction = incline && staircaseCount === 1 && ((incline === 'up') === isForward ? 'up' : 'down');
   const stairs = staircaseCount === 1 ? 'the stairs' : `${staircaseCount} sets of stairs`;
-  if (traversal.isDismounted) return `carry your bike ${direction || 'over'} ${stairs}`;
+  if (traversal.isDismounted) return `carry ${isBikeNamed ? 'it' : 'your bike'} ${direction || 'over'} ${stairs}`;
   return direction ? `take ${stairs} ${direction}` : `take ${stairs}`;
 }
 
@@ -77,8 +77,10 @@ export function getPhrase(instruction: Instruction, previous?: Instruction): Phr
     }
     case 'cross':
       return { text: `cross ${instruction.street}`, maneuver: 'cross', isNamed: true };
-    case 'stairs':
-      return { text: describeStairs(instruction.leg, instruction.staircaseCount), maneuver: 'stairs', isNamed: false };
+    case 'stairs': {
+      const text = describeStairs(instruction.leg, instruction.staircaseCount, previous?.kind === 'dismount');
+      return { text, maneuver: 'stairs', isNamed: false };
+    }
     case 'dismount':
       return { text: 'walk your bike', maneuver: 'dismount', isNamed: false };
     case 'remount':
