@@ -3,6 +3,10 @@ import { register } from 'tsx/esm/api';
 
 register();
 const moduleUrl = process.argv.at(-1);
-const { default: runTask } = await import(moduleUrl);
+let taskModule;
 
-export default runTask;
+// The import is part of the task, so that a module that fails to load rejects the task instead of leaving it queued.
+export default async function runTask(task) {
+  taskModule ??= await import(moduleUrl);
+  return taskModule.default(task);
+}

@@ -1,6 +1,6 @@
 import type { OsmTags } from '@campus-helper/core/osm/osm-data';
 
-export type AreaKind = 'green' | 'wood' | 'pitch' | 'track' | 'parking' | 'water' | 'plaza' | 'building';
+export type AreaKind = 'farmland' | 'green' | 'wood' | 'pitch' | 'track' | 'parking' | 'water' | 'plaza' | 'building';
 export type LineKind =
   'stream' | 'railway' | 'stairs' | 'path' | 'driveway' | 'serviceRoad' | 'street' | 'mainRoad' | 'highway';
 
@@ -13,6 +13,7 @@ const AREA_RULES: KindRules<AreaKind> = [
   ['pitch', { leisure: ['pitch'] }],
   ['track', { leisure: ['track', 'playground'], natural: ['sand', 'beach'] }],
   ['parking', { amenity: ['parking'] }],
+  ['farmland', { landuse: ['farmland', 'vineyard'] }],
   ['wood', { natural: ['wood', 'scrub', 'wetland'], landuse: ['forest', 'orchard'] }],
   [
     'green',

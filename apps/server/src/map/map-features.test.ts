@@ -33,6 +33,12 @@ test.each([
   expect(extractKinds(tags)).toEqual(expectedKinds);
 });
 
+test('does not fill a running track that is mapped as an open line', () => {
+  const osm = buildOsm({ ways: [{ tags: { leisure: 'track' }, points: parsePoints('0,0 50,0 50,50') }] });
+
+  expect(extractFeatures(osm).areas).toEqual([]);
+});
+
 test('splits a path where the extract lacks a node', () => {
   const osm = buildOsm({ ways: [buildWay('0,0 10,0 20,0 30,0 40,0')] });
   osm.nodes.delete(3);

@@ -43,8 +43,9 @@ function extractLines(way: OsmWay, osm: OsmData): LineFeature[] {
 
 function extractWayAreas(way: OsmWay, osm: OsmData): AreaFeature[] {
   const kind = getAreaKind(way.tags);
-  if (!kind) return [];
-  // An extract can drop the ids of the nodes beyond its edge, so the way need not be closed.
+  // An open way is an area whose ids beyond the extract's edge were dropped, except a track, which can be a line.
+  const isOpenTrack = kind === 'track' && way.nodeIds.at(0) !== way.nodeIds.at(-1);
+  if (!kind || isOpenTrack) return [];
   return assembleRings([projectWay(way, osm).flat()]).map((outline) => createArea(kind, way.tags.name, outline, []));
 }
 

@@ -3,16 +3,16 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import type { MeasureText } from './label';
 import { TEXT_STYLES } from './map-style';
 
-const FONT_MODULES = [
-  '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
-  '@expo-google-fonts/inter/500Medium_Italic/Inter_500Medium_Italic.ttf',
-  '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
-];
+const FONT_MODULES_BY_FAMILY = {
+  InterMedium: '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
+  InterMediumItalic: '@expo-google-fonts/inter/500Medium_Italic/Inter_500Medium_Italic.ttf',
+  InterSemiBold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+};
 
 /** Registers the fonts of `TEXT_STYLES` for every canvas, and returns a function that measures text in them. */
 export function loadFonts(): MeasureText {
-  for (const fontModule of FONT_MODULES) {
-    GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(fontModule), 'Inter');
+  for (const [family, fontModule] of Object.entries(FONT_MODULES_BY_FAMILY)) {
+    GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(fontModule), family);
   }
   const context = createCanvas(1, 1).getContext('2d');
   // Every zoom measures the same names again.

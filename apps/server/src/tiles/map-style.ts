@@ -12,6 +12,7 @@ export const TILE_SIZE_PX = 512;
 
 const LIGHT_COLORS = {
   land: '#F1EEE8',
+  farmland: '#E8EBD6',
   green: '#DAE8CE',
   wood: '#CDE0BF',
   pitch: '#C9E0BC',
@@ -28,6 +29,7 @@ const LIGHT_COLORS = {
   highway: '#FBF0D5',
   highwayOutline: '#E6D5AB',
   path: '#FFFFFF',
+  pathOutline: '#E0DCD0',
   stairs: '#B5AB9B',
   railway: '#CBC2B4',
   buildingLabel: '#5E574E',
@@ -41,6 +43,7 @@ type ColorName = keyof typeof LIGHT_COLORS;
 
 const DARK_COLORS: Record<ColorName, string> = {
   land: '#1B1A19',
+  farmland: '#20231B',
   green: '#1E2A20',
   wood: '#1C2F21',
   pitch: '#243728',
@@ -57,6 +60,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   highway: '#4D4536',
   highwayOutline: '#1B1A19',
   path: '#4B4741',
+  pathOutline: '#1B1A19',
   stairs: '#8A8379',
   railway: '#47423C',
   buildingLabel: '#B9B2A9',
@@ -98,34 +102,35 @@ const MAIN_ROAD = { type: 'line', kind: 'mainRoad', width: 11 } as const;
 const STREET = { type: 'line', kind: 'street', width: 8 } as const;
 const SERVICE_ROAD = { type: 'line', kind: 'serviceRoad', width: 4.6, minZoom: 15 } as const;
 const DRIVEWAY = { type: 'line', kind: 'driveway', width: 3, minZoom: 16 } as const;
-const STAIRS = { type: 'line', kind: 'stairs', width: 2.8 } as const;
+const PATH = { type: 'line', kind: 'path', width: 1.9, minZoom: 15 } as const;
 
 /** From bottom to top. Within an area layer, smaller areas cover larger ones. */
 export const LAYERS: (AreaLayer | LineLayer)[] = [
-  { type: 'area', kinds: ['green', 'wood', 'parking', 'track', 'pitch', 'water', 'plaza'] },
+  { type: 'area', kinds: ['farmland', 'green', 'wood', 'parking', 'track', 'pitch', 'water', 'plaza'] },
   { type: 'line', kind: 'stream', color: 'water', width: 3 },
   { type: 'line', kind: 'railway', color: 'railway', width: 1.5 },
+  { ...PATH, color: 'pathOutline', extraWidth: 1, minZoom: 18 },
   { ...DRIVEWAY, color: 'roadOutline', extraWidth: 1, minZoom: 18 },
   { ...SERVICE_ROAD, color: 'roadOutline', extraWidth: 1, minZoom: 17 },
   { ...STREET, color: 'roadOutline', extraWidth: 1, minZoom: 15 },
   { ...MAIN_ROAD, color: 'roadOutline', extraWidth: 1 },
   { ...HIGHWAY, color: 'highwayOutline', extraWidth: 1 },
-  { type: 'line', kind: 'path', color: 'path', width: 1.9, minZoom: 15 },
+  { ...PATH, color: 'path' },
   { ...DRIVEWAY, color: 'road' },
   { ...SERVICE_ROAD, color: 'road' },
   { ...STREET, color: 'road' },
   { ...MAIN_ROAD, color: 'road' },
   { ...HIGHWAY, color: 'highway' },
-  { ...STAIRS, color: 'path', width: 1.9, minZoom: 15 },
-  { ...STAIRS, color: 'stairs', dashPattern: [0.25, 0.3], minZoom: 17 },
+  { ...PATH, kind: 'stairs', color: 'path' },
+  { type: 'line', kind: 'stairs', color: 'stairs', width: 2.4, dashPattern: [0.28, 0.36], minZoom: 17 },
   { type: 'area', kinds: ['building'] },
 ];
 
 export const TEXT_STYLES = {
-  building: { font: '600 11px Inter', lineHeight: 13, color: 'buildingLabel' },
-  road: { font: '500 9.5px Inter', lineHeight: 11, color: 'roadLabel' },
-  green: { font: 'italic 500 11px Inter', lineHeight: 13, color: 'greenLabel' },
-  water: { font: 'italic 500 11px Inter', lineHeight: 13, color: 'waterLabel' },
+  building: { font: '11px InterSemiBold', lineHeight: 13, color: 'buildingLabel' },
+  road: { font: '10px InterMedium', lineHeight: 11, color: 'roadLabel' },
+  green: { font: '11px InterMediumItalic', lineHeight: 13, color: 'greenLabel' },
+  water: { font: '11px InterMediumItalic', lineHeight: 13, color: 'waterLabel' },
 } satisfies Record<string, { font: string; lineHeight: number; color: ColorName }>;
 
 export type TextStyleName = keyof typeof TEXT_STYLES;
@@ -153,4 +158,4 @@ export function getTileBox({ z, x, y }: TileCoordinates, margin: number): Box {
 }
 
 /** Part of `mapVersion`. Raise `revision` with every change to the look of tiles that these tables do not show. */
-export const STYLE_FINGERPRINT = JSON.stringify({ revision: 1, COLORS, AREA_OUTLINES, LAYERS, TEXT_STYLES });
+export const STYLE_FINGERPRINT = JSON.stringify({ revision: 2, COLORS, AREA_OUTLINES, LAYERS, TEXT_STYLES });
