@@ -1,22 +1,17 @@
-import Calendar from 'lucide-react-native/icons/calendar';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useAdapters } from '../adapters/adapters';
+import { View } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS, SERVINGS_STEP } from '../data/diary/entry';
 import { MEAL_LABELS, MEALS } from '../data/diary/meals';
 import type { PortionChoice } from '../data/diary/portion-choice';
 import { useCurrentMeal } from '../data/diary/use-diary';
 import { useToday } from '../data/use-clock';
-import { formatRelativeDate } from '../format/dates';
 import { formatCount } from '../format/numbers';
 import { playHaptic } from '../ui/haptics';
-import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
+import { DateButton } from './date-button';
 
 const MEAL_SEGMENTS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
 
@@ -51,38 +46,6 @@ function ServingsStepper({ servings, onChange }: { servings: number; onChange: (
   );
 }
 
-function DateButton({ date, onChange }: { date: string; onChange: (date: string) => void }) {
-  const { DatePicker } = useAdapters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const label = formatRelativeDate(date, useToday());
-  return (
-    <>
-      <Touchable
-        role="button"
-        aria-label={`Date: ${label}`}
-        className="min-h-11 grow-[3] flex-row items-center justify-center gap-2 rounded-field bg-fill px-2"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
-      >
-        <Icon icon={Calendar} size={18} />
-        <Text weight="semibold">{label}</Text>
-      </Touchable>
-      {isPickerOpen && (
-        <DatePicker
-          date={date}
-          onDismiss={() => setIsPickerOpen(false)}
-          onSelect={(selectedDate) => {
-            setIsPickerOpen(false);
-            onChange(selectedDate);
-          }}
-        />
-      )}
-    </>
-  );
-}
-
 interface EntryControlsProps {
   /** An absent field shows its default: one serving, the current meal, today. */
   choice: PortionChoice;
@@ -97,7 +60,7 @@ export function EntryControls({ choice, onChange }: EntryControlsProps) {
     <View className="gap-2.5">
       <View className="flex-row flex-wrap gap-2">
         <ServingsStepper servings={choice.servings ?? 1} onChange={(servings) => onChange({ ...choice, servings })} />
-        <DateButton date={choice.date ?? today} onChange={(date) => onChange({ ...choice, date })} />
+        <DateButton variant="field" date={choice.date ?? today} onChange={(date) => onChange({ ...choice, date })} />
       </View>
       <SegmentedControl
         label="Meal"

@@ -25,3 +25,7 @@ export function resolvePortion(choice: PortionChoice, clock: Clock): Portion {
     date: choice.date ?? formatIsoDate(nowMs, clock.getTimeZone()),
   };
 }
+
+export function isSameChoice(first: PortionChoice, second: PortionChoice): boolean {
+  return first.servings === second.servings && first.meal === second.meal && first.date === second.date;
+}

@@ -1,0 +1,31 @@
+import type { DiaryData } from '../../data/diary/backup-file';
+import type { DiaryEntry } from '../../data/diary/entry';
+import { findGoal } from '../../data/diary/goal-repository';
+import { sumNutrient, type Total } from '../../data/diary/totals';
+
+export interface CalorieDay {
+  date: string;
+  /** Null for a day with no entries, which is not the same as 0 kcal. */
+  total: Total | null;
+  calorieGoal: number;
+}
+
+export function groupEntriesByDate(entries: DiaryEntry[]): Map<string, DiaryEntry[]> {
+  const entriesByDate = new Map<string, DiaryEntry[]>();
+  for (const entry of entries) entriesByDate.set(entry.date, [...(entriesByDate.get(entry.date) ?? []), entry]);
+  return entriesByDate;
+}
+
+export function listCalorieDays(dates: string[], { entries, goals }: DiaryData): CalorieDay[] {
+  const entriesByDate = groupEntriesByDate(entries);
+  return dates.map((date) => {
+    const dayEntries = entriesByDate.get(date);
+    const total = dayEntries ? sumNutrient(dayEntries, 'calories') : null;
+    return { date, total, calorieGoal: findGoal(goals, date).calories };
+  });
+}
+
+/** The color of a day's bar or ring. */
+export function getProgressColor({ amount }: Total, calorieGoal: number): 'accent' | 'amber' {
+  return amount > calorieGoal ? 'amber' : 'accent';
+}

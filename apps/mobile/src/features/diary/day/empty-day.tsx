@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Plus from 'lucide-react-native/icons/plus';
+import Salad from 'lucide-react-native/icons/salad';
+import { View } from 'react-native';
+import { MEAL_LABELS, MEALS, type Meal } from '../../../data/diary/meals';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { Icon } from '../../../ui/icon';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
+
+interface EmptyDayProps {
+  isToday: boolean;
+  onAddToMeal: (meal: Meal) => void;
+  onAddCustomFood: () => void;
+}
+
+export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProps) {
+  return (
+    <>
+      <View className="-mb-14 grow">
+        <EmptyState
+          icon={Salad}
+          title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
+          message="Pick something from a menu and it shows up here with your totals."
+          action={{ label: 'Browse dining', onPress: () => router.dismissTo('/') }}
+          secondaryAction={{ label: 'Add custom food', onPress: onAddCustomFood }}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {MEALS.map((meal) => (
+          <Touchable
+            key={meal}
+            role="button"
+            aria-label={`Add to ${meal}`}
+            className="min-w-[22%] grow items-center gap-1 rounded-button bg-surface px-1 py-2.5"
+            onPress={() => onAddToMeal(meal)}
+          >
+            <Icon icon={Plus} color="accent" />
+            <Text variant="caption" weight="semibold" color="accent">
+              {MEAL_LABELS[meal]}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <Card className="-mb-14">
+        <ListRow icon={ChartColumn} title="Trends" onPress={() => router.push('/trends')} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppForm, useFieldFocus } from '../../../components/app-form';
+import { EntryControls } from '../../../components/entry-controls';
+import { useDiscardGuard } from '../../../components/use-discard-guard';
+import type { FoodSnapshot } from '../../../data/diary/entry';
+import { customFoodFormSchema, formatFieldAmount } from '../../../data/diary/form-schemas';
+import { MACRONUTRIENTS } from '../../../data/diary/macronutrients';
+import { isSameChoice, type PortionChoice } from '../../../data/diary/portion-choice';
+import { Button } from '../../../ui/button';
+import { NavigationBar, SectionLabel } from '../../../ui/headers';
+import { Screen, ScrollBody } from '../../../ui/screen';
+import { MINOR_NUTRIENTS } from '../entry-text';
+
+const FIELD_NAMES = customFoodFormSchema.keyof().options;
+const OPTIONAL_FIELD_ROWS = [MACRONUTRIENTS.map(({ key, label }) => ({ key, label, unit: 'g' })), MINOR_NUTRIENTS];
+
+function formatFoodFields(food: Partial<FoodSnapshot>) {
+  return {
+    name: food.name ?? '',
+    calories: formatFieldAmount(food.calories),
+    proteinG: formatFieldAmount(food.proteinG),
+    carbsG: formatFieldAmount(food.carbsG),
+    fatG: formatFieldAmount(food.fatG),
+    sugarG: formatFieldAmount(food.sugarG),
+    satFatG: formatFieldAmount(food.satFatG),
+    sodiumMg: formatFieldAmount(food.sodiumMg),
+  };
+}
+
+interface CustomFoodFormProps {
+  title: string;
+  submitLabel: string;
+  initialFood: Partial<FoodSnapshot>;
+  initialChoice: PortionChoice;
+  /** Resolves to whether the food was saved. The screen then closes. */
+  onSave: (food: FoodSnapshot, choice: PortionChoice) => Promise<boolean>;
+  renderTrailing?: (closeScreen: () => void) => ReactNode;
+}
+
+/** The screen that creates or edits an entry of a custom food. */
+export function CustomFoodForm(props: CustomFoodFormProps) {
+  const { title, submitLabel, initialFood, initialChoice, onSave, renderTrailing } = props;
+  const [choice, setChoice] = useState(initialChoice);
+  const { getFocusProps, focusInvalidField } = useFieldFocus(FIELD_NAMES);
+  const form = useAppForm({
+    defaultValues: formatFoodFields(initialFood),
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: customFoodFormSchema },
+    onSubmitInvalid: focusInvalidField,
+    async onSubmit({ value }) {
+      const source = { itemId: null, hallName: null, servingText: initialFood.servingText ?? null };
+      if (await onSave({ ...source, ...customFoodFormSchema.parse(value) }, choice)) closeScreen();
+    },
+  });
+  const hasTypedChanges = useStore(form.store, (state) => !state.isDefaultValue);
+  const closeScreen: () => void = useDiscardGuard(hasTypedChanges || !isSameChoice(choice, initialChoice));
+
+  return (
+    <Screen footer={<Button label={submitLabel} onPress={() => void form.handleSubmit()} />}>
+      <NavigationBar title={title} trailing={renderTrailing?.(closeScreen)} />
+      <ScrollBody>
+        <form.AppField name="name">
+          {(field) => <field.TextField label="Name" autoFocus={!initialFood.name} {...getFocusProps('name')} />}
+        </form.AppField>
+        <form.AppField name="calories">
+          {(field) => <field.AmountField label="Calories per serving" unit="kcal" {...getFocusProps('calories')} />}
+        </form.AppField>
+        <View className="pt-1">
+          <EntryControls choice={choice} onChange={setChoice} />
+        </View>
+        <View className="-mx-1 -mb-3 -mt-1">
+          <SectionLabel title="Optional, per serving" color="text" />
+        </View>
+        {OPTIONAL_FIELD_ROWS.map((row, rowIndex) => (
+          <View key={rowIndex} className="flex-row flex-wrap gap-2">
+            {row.map(({ key, label, unit }) => (
+              <form.AppField key={key} name={key}>
+                {(field) => (
+                  <field.AmountField label={label} unit={unit} className="grow basis-28" {...getFocusProps(key)} />
+                )}
+              </form.AppField>
+            ))}
+          </View>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

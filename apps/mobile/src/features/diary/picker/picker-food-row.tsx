@@ -1,0 +1,75 @@
+import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AllergenFlag } from '../../../components/allergen-flag';
+import { useLogFood } from '../../../components/use-log-food';
+import { useContentSection } from '../../../data/content/use-content';
+import { createItemSnapshot, getFoodKey, type DiaryEntry, type FoodSnapshot } from '../../../data/diary/entry';
+import type { PortionChoice } from '../../../data/diary/portion-choice';
+import { formatDecimal, formatInteger } from '../../../format/numbers';
+import { Badge } from '../../../ui/badge';
+import { IconButton } from '../../../ui/icon-button';
+import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
+import { formatSource } from '../entry-text';
+import type { PickerFood } from './picker-rows';
+
+function useFoodSnapshot(food: PickerFood): FoodSnapshot {
+  const halls = useContentSection('overview')?.halls;
+  if (food.kind === 'entry') return food.entry;
+  return createItemSnapshot(food.item, halls?.find(({ id }) => id === food.item.hallId)?.name ?? null);
+}
+
+function formatDetails(snapshot: FoodSnapshot): string {
+  const caloriesText = snapshot.calories === null ? 'Calories not listed' : `${formatInteger(snapshot.calories)} kcal`;
+  return [formatSource(snapshot), caloriesText, snapshot.servingText].filter(Boolean).join(' · ');
+}
+
+interface PickerFoodRowProps extends Pick<PortionChoice, 'date' | 'meal'> {
+  food: PickerFood;
+  /** What the meal contains so far. */
+  mealEntries: DiaryEntry[];
+}
+
+/** The plus logs one serving. The rest of the row opens the food, where the servings can be chosen. */
+export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mealEntries }: PickerFoodRowProps) {
+  const { logFood } = useLogFood();
+  const snapshot = useFoodSnapshot(food);
+  const needsReview = food.kind === 'item' && (snapshot.calories === null || hasImplausibleCalories(snapshot));
+  const loggedServings = mealEntries
+    .filter((entry) => getFoodKey(entry) === getFoodKey(snapshot))
+    .reduce((sum, entry) => sum + entry.servings, 0);
+
+  function openFood(): void {
+    router.navigate(
+      food.kind === 'item'
+        ? { pathname: '/items/[itemId]', params: { itemId: food.item.id, date, meal } }
+        : { pathname: '/custom-food', params: { copyEntryId: food.entry.id, date, meal } },
+    );
+  }
+
+  return (
+    <View className="flex-row items-center pr-2">
+      <Touchable role="button" className="flex-1 flex-row items-center gap-2 py-2.5 pl-4 pr-1" onPress={openFood}>
+        <View className="flex-1">
+          <Text weight="medium">{snapshot.name}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {formatDetails(snapshot)}
+          </Text>
+          {snapshot.itemId !== null && <AllergenFlag item={food.kind === 'item' ? food.item : {}} />}
+        </View>
+        <View className="min-w-9 items-end">
+          {loggedServings > 0 && <Badge label={`${formatDecimal(loggedServings)}×`} tone="success" />}
+        </View>
+      </Touchable>
+      <IconButton
+        icon={Plus}
+        label={`Add ${snapshot.name}`}
+        variant="accent"
+        onPress={needsReview ? openFood : () => void logFood(snapshot, { date, meal })}
+      />
+    </View>
+  );
+});
