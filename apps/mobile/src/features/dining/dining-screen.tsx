@@ -1,30 +1,29 @@
 import { ContentPlaceholder } from '../../components/content-placeholder';
-import { useContentSection } from '../../data/content/use-content';
-import { useToday } from '../../data/use-clock';
-import { formatDate } from '../../format/dates';
-import { RowCard } from '../../ui/card';
-import { LargeTitle } from '../../ui/headers';
 import { Screen, ScrollBody } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { useHallStates } from './hours/use-hall-states';
+import { DiaryButton } from './list/diary-button';
+import { DiningTitle } from './list/dining-header';
+import { DiningList } from './list/dining-list';
+import { StorageNotice } from './list/dining-notices';
 
 export function DiningScreen() {
-  const overview = useContentSection('overview');
-  const today = useToday();
+  const hallStates = useHallStates();
   return (
     <Screen>
-      <ScrollBody>
-        <LargeTitle title="Dining" overline={formatDate(today, 'EEEE, MMM d')} />
-        {overview === null && <ContentPlaceholder />}
-        {overview && (
-          <RowCard>
-            {overview.halls.map((hall) => (
-              <Text key={hall.id} className="p-4">
-                {hall.name}
-              </Text>
-            ))}
-          </RowCard>
-        )}
-      </ScrollBody>
+      {hallStates ? (
+        <DiningList hallStates={hallStates} />
+      ) : (
+        <ScrollBody>
+          <DiningTitle />
+          {hallStates === null && (
+            <>
+              <StorageNotice />
+              <DiaryButton />
+              <ContentPlaceholder />
+            </>
+          )}
+        </ScrollBody>
+      )}
     </Screen>
   );
 }

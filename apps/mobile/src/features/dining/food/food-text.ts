@@ -1,0 +1,36 @@
+import type { MenuItem } from '@campus-helper/core/content/schema';
+import { hasImplausibleCalories, NUTRIENT_KEYS } from '@campus-helper/core/nutrition/nutrients';
+import { formatInteger } from '../../../format/numbers';
+
+export function hasNutrition(item: MenuItem): boolean {
+  return NUTRIENT_KEYS.some((key) => item[key] != null);
+}
+
+/** A missing or implausible calorie value would spoil the day's total, so the user sees it before it is logged. */
+export function needsReview(item: MenuItem): boolean {
+  return item.calories == null || hasImplausibleCalories(item);
+}
+
+export function formatPrice(price: number): string {
+  return `$${price.toFixed(2)}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatCalories(item: MenuItem): string {
+  if (item.calories != null) return `${formatInteger(item.calories)} kcal`;
+  return hasNutrition(item) ? 'Calories not listed' : 'Nutrition not available';
+}
+
+/** Returns "194 kcal · 16 g protein · 1 each · $4.50". */
+export function formatFoodSummary(item: MenuItem): string {
+  return joinDetails([
+    formatCalories(item),
+    item.proteinG != null && `${formatInteger(item.proteinG)} g protein`,
+    item.servingText,
+    item.price != null && formatPrice(item.price),
+  ]);
+}

@@ -1,0 +1,16 @@
+import type { Menu } from '@campus-helper/core/content/schema';
+
+export const MENU_DAY_COUNT = 7;
+
+export function collectItemIds(menus: Menu[]): Set<string> {
+  const itemIds = new Set<string>();
+  for (const menu of menus) {
+    for (const itemId of menu.itemIds) itemIds.add(itemId);
+  }
+  return itemIds;
+}
+
+/** `scheduledItemIds` are the items of all menus. An item that is on no menu is always available. */
+export function isAvailable(itemId: string, menuItemIds: Set<string>, scheduledItemIds: Set<string>): boolean {
+  return menuItemIds.has(itemId) || !scheduledItemIds.has(itemId);
+}

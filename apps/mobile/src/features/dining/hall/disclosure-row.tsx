@@ -1,0 +1,35 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Icon, type LucideIcon } from '../../../ui/icon';
+import { Touchable } from '../../../ui/touchable';
+import { ValueLine } from './value-line';
+
+interface DisclosureRowProps extends PropsWithChildren {
+  icon: LucideIcon;
+  name: string;
+  label: string;
+  values: string[];
+}
+
+/** A one-line summary that expands to its children. `name` is what a screen reader calls it. */
+export function DisclosureRow({ icon, name, label, values, children }: DisclosureRowProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <Touchable
+        role="button"
+        aria-label={[name, ...values].join(', ')}
+        aria-expanded={isExpanded}
+        className="min-h-12 flex-row items-center gap-3 px-4 py-3"
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Icon icon={icon} color="textSecondary" size={18} />
+        <ValueLine label={label} values={values} />
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+      </Touchable>
+      {isExpanded && <View className="px-4 pb-3">{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Hall } from '@campus-helper/core/content/schema';
+import { useFocusEffect } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback } from 'react';
+import { BackHandler, View } from 'react-native';
+import { FavoriteButton } from '../../../components/favorite-button';
+import { Button } from '../../../ui/button';
+import { NavigationBar } from '../../../ui/headers';
+import { IconButton } from '../../../ui/icon-button';
+import { QueryField } from '../food/query-field';
+
+interface HallBarProps {
+  hall: Hall;
+  isTitleVisible: boolean;
+  /** Omit it for a hall without items. */
+  onSearch?: () => void;
+}
+
+export function HallBar({ hall, isTitleVisible, onSearch }: HallBarProps) {
+  return (
+    <NavigationBar
+      title={isTitleVisible ? hall.name : null}
+      trailing={
+        <>
+          {onSearch && <IconButton icon={Search} label="Search this hall" onPress={onSearch} />}
+          <FavoriteButton kind="hall" targetId={hall.id} />
+        </>
+      }
+    />
+  );
+}
+
+interface HallSearchBarProps {
+  hall: Hall;
+  /** Null closes the search. */
+  onQueryChange: (query: string | null) => void;
+}
+
+/** Replaces the navigation bar, where the keyboard cannot cover it. Android's back button closes it. */
+export function HallSearchBar({ hall, onQueryChange }: HallSearchBarProps) {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onQueryChange(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onQueryChange]),
+  );
+
+  return (
+    <View className="flex-row items-center py-2 pl-4">
+      <QueryField autoFocus className="flex-1" placeholder={`Search ${hall.name}`} onQueryChange={onQueryChange} />
+      <Button label="Cancel" variant="plain" onPress={() => onQueryChange(null)} />
+    </View>
+  );
+}

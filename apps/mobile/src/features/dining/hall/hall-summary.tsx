@@ -1,0 +1,58 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useAllowedPosition } from '../../../data/location/use-allowed-position';
+import { estimateWalkMinutes, formatWalkEstimate } from '../../../data/location/walk-estimate';
+import { RowCard } from '../../../ui/card';
+import { Notice } from '../../../ui/notice';
+import { Text } from '../../../ui/text';
+import { joinDetails } from '../food/food-text';
+import { closesBeforeArrival, type HallState } from '../hours/hall-state';
+import { formatNextOpening } from '../hours/hours-text';
+import { StatusBadge } from '../hours/status-badge';
+import { HallActions } from './hall-actions';
+import { HoursRow } from './hours-row';
+import { PricesRow } from './prices-row';
+
+/** Everything above the menu. */
+export const HallSummary = memo(function HallSummary({ hallState }: { hallState: HallState }) {
+  const { hall, status, today } = hallState;
+  const walkMinutes = estimateWalkMinutes(useAllowedPosition(), hall);
+  const nextOpening = formatNextOpening(status, today);
+  return (
+    <View className="gap-2">
+      <View className="pb-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="largeTitle" role="heading" className="shrink">
+            {hall.name}
+          </Text>
+          <View className="max-w-full py-1">
+            <StatusBadge status={status} />
+          </View>
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {joinDetails([
+            hall.area,
+            hall.addressText,
+            walkMinutes !== null && `${formatWalkEstimate(walkMinutes)} on foot`,
+          ])}
+        </Text>
+        {nextOpening ? (
+          <Text variant="secondary" weight="semibold" className="pt-0.5">
+            {nextOpening}
+          </Text>
+        ) : null}
+      </View>
+      {closesBeforeArrival(status, walkMinutes) && (
+        <Notice icon={ClockAlert} tone="warning">
+          Closes before you get there
+        </Notice>
+      )}
+      <HallActions hall={hall} />
+      <RowCard>
+        <HoursRow hallState={hallState} />
+        <PricesRow hall={hall} />
+      </RowCard>
+    </View>
+  );
+});

@@ -1,0 +1,80 @@
+import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
+import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
+import { createUnlistedSection, type FoodSection } from '../food/food-sections';
+import { collectItemIds, isAvailable } from '../food/menu-schedule';
+
+export const SORT_ORDERS = ['category', 'most-protein', 'fewest-calories', 'most-calories'] as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export const SORT_ORDER_LABELS: Record<SortOrder, string> = {
+  category: 'By category',
+  'most-protein': 'Most protein first',
+  'fewest-calories': 'Fewest calories first',
+  'most-calories': 'Most calories first',
+};
+
+const NUTRIENT_ORDERS = {
+  'most-protein': { key: 'proteinG', direction: -1 },
+  'fewest-calories': { key: 'calories', direction: 1 },
+  'most-calories': { key: 'calories', direction: -1 },
+} as const;
+
+export interface FilteredSections {
+  sections: FoodSection[];
+  hiddenCount: number;
+}
+
+/** Returns the items on `menus` and those that are always available. Without `menus`, returns all items. */
+export function selectMenuItems(items: MenuItem[], menus: Menu[], scheduledItemIds: Set<string>): MenuItem[] {
+  if (menus.length === 0) return items;
+  const menuItemIds = collectItemIds(menus);
+  return items.filter((item) => isAvailable(item.id, menuItemIds, scheduledItemIds));
+}
+
+/** An unknown amount sorts last in either direction. */
+function sortItems(items: MenuItem[], sortOrder: SortOrder): MenuItem[] {
+  if (sortOrder === 'category') return items;
+  const { key, direction } = NUTRIENT_ORDERS[sortOrder];
+  const getRank = (item: MenuItem) => (item[key] == null ? Number.MAX_SAFE_INTEGER : item[key] * direction);
+  return [...items].sort((left, right) => getRank(left) - getRank(right));
+}
+
+function groupByCategory(items: MenuItem[]): FoodSection[] {
+  const sectionsByCategory = new Map<string, FoodSection>();
+  for (const item of items) {
+    const section = sectionsByCategory.get(item.category);
+    if (section) section.items.push(item);
+    else
+      sectionsByCategory.set(item.category, { key: `category:${item.category}`, title: item.category, items: [item] });
+  }
+  return [...sectionsByCategory.values()];
+}
+
+export function listMenuSections(items: MenuItem[], filter: DietFilter, sortOrder: SortOrder): FilteredSections {
+  const { matches, unlistedItems, hiddenCount } = filterItems(sortItems(items, sortOrder), filter);
+  const sections =
+    sortOrder === 'category'
+      ? groupByCategory(matches)
+      : [{ key: 'sorted', title: SORT_ORDER_LABELS[sortOrder], items: matches }];
+  return { sections: [...sections, createUnlistedSection(unlistedItems)], hiddenCount };
+}
+
+/** Splits a hall's search results by whether they are on `dayMenu`, whose `dayName` is "today" or "Friday". */
+export function listResultSections(
+  results: MenuItem[],
+  filter: DietFilter,
+  dayMenu: { dayName: string; items: MenuItem[] } | null,
+): FilteredSections {
+  const { matches, unlistedItems, hiddenCount } = filterItems(results, filter);
+  const unlistedSection = createUnlistedSection(unlistedItems);
+  if (!dayMenu) return { sections: [{ key: 'all', title: 'Results', items: matches }, unlistedSection], hiddenCount };
+
+  const dayItems = new Set(dayMenu.items);
+  const sections = [
+    { key: 'day', title: `On ${dayMenu.dayName}’s menu`, items: matches.filter((item) => dayItems.has(item)) },
+    { key: 'other', title: `Not on ${dayMenu.dayName}’s menu`, items: matches.filter((item) => !dayItems.has(item)) },
+    unlistedSection,
+  ];
+  return { sections, hiddenCount };
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Text, type TextProps } from '../../../ui/text';
+
+interface ValueLineProps extends Pick<TextProps, 'variant' | 'weight'> {
+  label: string;
+  values: string[];
+}
+
+/** A label on the left and its values on the right, which move below it when they do not fit. */
+export function ValueLine({ label, values, ...textProps }: ValueLineProps) {
+  return (
+    <View className="shrink grow flex-row flex-wrap justify-between gap-x-3">
+      <Text className="shrink" {...textProps}>
+        {label}
+      </Text>
+      <View className="shrink">
+        {values.map((value) => (
+          <Text key={value} color="textSecondary" className={values.length > 1 ? 'text-right' : ''} {...textProps}>
+            {value}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
+import { router } from 'expo-router';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
+import { Card } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { ClosedVenuesNotice } from '../food/closed-venues-notice';
+import { joinDetails } from '../food/food-text';
+import type { HallState } from '../hours/hall-state';
+import { formatNextOpening, formatStatus } from '../hours/hours-text';
+import { describeAvailability } from './availability-text';
+
+interface ItemAvailabilityProps {
+  item: MenuItem;
+  hallState: HallState;
+  menus: Menu[];
+}
+
+export const ItemAvailability = memo(function ItemAvailability({ item, hallState, menus }: ItemAvailabilityProps) {
+  const { hall, status, today } = hallState;
+  return (
+    <>
+      <Card>
+        <ListRow
+          icon={Utensils}
+          title={describeAvailability(item.id, hallState, menus)}
+          subtitle={joinDetails([hall.name, formatStatus(status), formatNextOpening(status, today)])}
+          onPress={() => router.dismissTo({ pathname: '/halls/[hallId]', params: { hallId: hall.id } })}
+        />
+      </Card>
+      <ClosedVenuesNotice hallState={hallState} />
+    </>
+  );
+});

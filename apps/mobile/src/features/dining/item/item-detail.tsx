@@ -1,0 +1,88 @@
+import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
+import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
+import { router } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { EntryControls } from '../../../components/entry-controls';
+import { FavoriteButton } from '../../../components/favorite-button';
+import { useLogFood } from '../../../components/use-log-food';
+import type { PortionChoice } from '../../../data/diary/portion-choice';
+import { formatInteger } from '../../../format/numbers';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { navigateBack, NavigationBar } from '../../../ui/headers';
+import { ListRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
+import { Screen, ScrollBody } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { formatPrice, joinDetails, needsReview } from '../food/food-text';
+import type { HallState } from '../hours/hall-state';
+import { AllergenNotice, DietTags } from './diet-facts';
+import { ItemAvailability } from './item-availability';
+import { NutritionCard } from './nutrition-card';
+
+interface ItemDetailProps {
+  item: MenuItem;
+  hallState: HallState;
+  menus: Menu[];
+  initialChoice: PortionChoice;
+}
+
+function CopyRow({ item, choice: { date, meal } }: { item: MenuItem; choice: PortionChoice }) {
+  return (
+    <Card>
+      <ListRow
+        icon={CopyPlus}
+        title="Copy as custom food"
+        subtitle="Log it with your own numbers"
+        onPress={() => router.navigate({ pathname: '/custom-food', params: { copyItemId: item.id, date, meal } })}
+      />
+    </Card>
+  );
+}
+
+export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetailProps) {
+  const [choice, setChoice] = useState(initialChoice);
+  const { logMenuItem } = useLogFood();
+  const totalCalories = item.calories != null && `${formatInteger(item.calories * (choice.servings ?? 1))} kcal`;
+
+  async function addToDiary(): Promise<void> {
+    if (await logMenuItem(item, choice)) navigateBack();
+  }
+
+  const footer = (
+    <>
+      <EntryControls choice={choice} onChange={setChoice} />
+      <Button label={joinDetails(['Add to diary', totalCalories])} onPress={() => void addToDiary()} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationBar trailing={<FavoriteButton kind="item" targetId={item.id} />} />
+      <ScrollBody>
+        <View className="gap-0.5">
+          <Text variant="headline" role="heading">
+            {item.name}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {joinDetails([hallState.hall.name, item.category, item.price != null && formatPrice(item.price)])}
+          </Text>
+          <DietTags item={item} />
+        </View>
+        <AllergenNotice item={item} />
+        {hasImplausibleCalories(item) && (
+          <Notice icon={TriangleAlert} tone="warning">
+            The calorie value looks too high for one serving.
+          </Notice>
+        )}
+        {needsReview(item) && <CopyRow item={item} choice={choice} />}
+        <NutritionCard item={item} />
+        <ItemAvailability item={item} hallState={hallState} menus={menus} />
+        {!needsReview(item) && <CopyRow item={item} choice={choice} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

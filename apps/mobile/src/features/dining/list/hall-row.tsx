@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useFavoriteIds } from '../../../data/favorites/use-favorites';
+import { formatWalkEstimate } from '../../../data/location/walk-estimate';
+import { CardSegment, type CardPosition } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
+import { FavoriteName } from '../food/favorite-name';
+import { closesBeforeArrival, type HallState } from '../hours/hall-state';
+import { formatDayHours, formatNextOpening, formatStatus } from '../hours/hours-text';
+import { StatusBadge } from '../hours/status-badge';
+import { HoursTimeline } from './hours-timeline';
+
+function formatRowHours({ dayHours }: HallState): string | null {
+  if (dayHours.kind === 'open') return formatDayHours(dayHours).join(', ');
+  return dayHours.kind === 'closed' ? (dayHours.closedNote ?? 'Closed today') : null;
+}
+
+interface HallRowProps extends CardPosition {
+  hallState: HallState;
+  walkMinutes: number | null;
+}
+
+export const HallRow = memo(function HallRow({ hallState, walkMinutes, isFirst, isLast }: HallRowProps) {
+  const { hall, status, today } = hallState;
+  const isFavorite = useFavoriteIds('hall').includes(hall.id);
+  const detail = formatNextOpening(status, today) ?? hall.area;
+  const hours = formatRowHours(hallState);
+  const walkEstimate = walkMinutes === null ? null : formatWalkEstimate(walkMinutes);
+  const arrivalWarning = closesBeforeArrival(status, walkMinutes) ? 'Closes before you get there' : null;
+  const labelParts = [
+    hall.name,
+    isFavorite && 'favorite',
+    formatStatus(status),
+    detail,
+    hours,
+    walkEstimate && `${walkEstimate} on foot`,
+    arrivalWarning,
+  ];
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        role="button"
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        className="gap-1 px-4 py-3"
+        onPress={() => router.navigate({ pathname: '/halls/[hallId]', params: { hallId: hall.id } })}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <FavoriteName name={hall.name} isFavorite={isFavorite} weight="semibold" />
+          <StatusBadge status={status} />
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text
+            variant="secondary"
+            weight={arrivalWarning ? 'medium' : 'regular'}
+            color={arrivalWarning ? 'warning' : 'textSecondary'}
+            className="shrink"
+          >
+            {arrivalWarning ?? detail}
+          </Text>
+          <Text variant="secondary" color="textSecondary" className="shrink">
+            {hours}
+          </Text>
+        </View>
+        <View className="flex-row items-center justify-end gap-2 py-0.5">
+          {status.kind !== 'unpublished' && <HoursTimeline hallState={hallState} />}
+          {walkEstimate ? (
+            <View className="min-w-[96px] flex-row items-center justify-end gap-1">
+              <Icon icon={Footprints} color="textSecondary" size={13} />
+              <Text variant="caption" color="textSecondary">
+                {walkEstimate}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+      </Touchable>
+    </CardSegment>
+  );
+});

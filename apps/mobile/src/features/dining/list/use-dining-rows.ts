@@ -1,0 +1,53 @@
+import type { Hall } from '@campus-helper/core/content/schema';
+import { useMemo } from 'react';
+import { useAllFood, useContentSection } from '../../../data/content/use-content';
+import { useDietFilter } from '../../../data/diet/use-diet-filter';
+import { useFavoriteIds } from '../../../data/favorites/use-favorites';
+import { useFoodIndex } from '../../../data/search/use-food-search';
+import { createTextIndexHook } from '../../../data/search/use-text-index';
+import { collectItemIds } from '../food/menu-schedule';
+import type { HallState } from '../hours/hall-state';
+import { listBrowseRows, listSearchRows, type DiningRow, type HallScope } from './dining-rows';
+import { createFoodRanker } from './food-ranking';
+
+const useHallIndex = createTextIndexHook((hall: Hall) => [hall.name]);
+
+interface DiningRows {
+  rows: DiningRow[];
+  /** The number of search results that the diet filter hides. */
+  hiddenCount: number;
+  /** True while a query waits for the index. */
+  isPending: boolean;
+}
+
+/** Returns the search results for `query`, or the halls and favorites of `scope` when it is empty. */
+export function useDiningRows(hallStates: HallState[], scope: HallScope, query: string): DiningRows {
+  const halls = useContentSection('overview')?.halls;
+  const food = useAllFood();
+  const hallIndex = useHallIndex(halls);
+  const foodIndex = useFoodIndex(food?.items);
+  const filter = useDietFilter();
+  const favoriteHallIds = useFavoriteIds('hall');
+  const favoriteItemIds = useFavoriteIds('item');
+
+  const scheduledItemIds = useMemo(() => collectItemIds(food?.menus ?? []), [food]);
+  const rankFood = useMemo(
+    () => createFoodRanker(hallStates, food?.menus ?? [], scheduledItemIds),
+    [hallStates, food, scheduledItemIds],
+  );
+
+  return useMemo(() => {
+    if (query === '') {
+      const favoriteFood = rankFood(favoriteItemIds.flatMap((itemId) => food?.itemsById.get(itemId) ?? []));
+      return {
+        rows: listBrowseRows({ scope, hallStates, favoriteHallIds, favoriteFood }),
+        hiddenCount: 0,
+        isPending: false,
+      };
+    }
+    const matchingHalls = hallIndex?.findMatches(query) ?? [];
+    const matchingItems = foodIndex?.findMatches(query) ?? [];
+    const results = listSearchRows({ hallStates, matchingHalls, matchingItems, filter, rankFood });
+    return { ...results, isPending: food !== null && foodIndex === null };
+  }, [query, scope, hallStates, food, hallIndex, foodIndex, filter, favoriteHallIds, favoriteItemIds, rankFood]);
+}
