@@ -5,6 +5,7 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { ApiError, sendError, sendNotFound } from './api-error';
 import type { Config } from './config';
 import { createLoggerOptions, registerAccessLog } from './logging';
+import { registerRequestQueue } from './request-queue';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const INACTIVITY_TIMEOUT_MS = 60 * SECOND_MS;
@@ -40,6 +41,7 @@ export async function createServer(config: Config): Promise<FastifyInstance> {
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(sendNotFound);
   registerAccessLog(server, config);
+  registerRequestQueue(server);
   closeIdleConnectionsOnShutdown(server);
 
   server.addHook('onRequest', (_request, reply, done) => {
