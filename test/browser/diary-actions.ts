@@ -7,11 +7,11 @@ export async function restoreBackupText(page: Page, text: string): Promise<void>
   await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
 
-/** Drags a diary row to the left, and keeps holding it. `page.mouse.up()` completes the swipe. */
-export async function dragRowLeft(page: Page, row: Locator): Promise<void> {
+export async function swipeRowLeft(page: Page, row: Locator): Promise<void> {
   await row.hover();
   const box = await row.boundingBox();
   if (!box) throw new Error('row is not visible');
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 - 130, box.y + box.height / 2, { steps: 12 });
+  await page.mouse.up();
 }

@@ -1,7 +1,6 @@
 import type { NutrientKey } from '@campus-helper/core/nutrition/nutrients';
 import type { DiaryEntry, FoodSnapshot } from '../../data/diary/entry';
 import { formatTotal, sumNutrient, type Total } from '../../data/diary/totals';
-import { formatDate } from '../../format/dates';
 import { formatInteger } from '../../format/numbers';
 import type { CalorieDay } from './calorie-days';
 
@@ -19,10 +18,9 @@ export function describeTotal({ amount, isLowerBound }: Total): string {
   return `${isLowerBound ? 'at least ' : ''}${formatInteger(amount)}`;
 }
 
-/** Returns "Wednesday, December 2: 1,263 of 2,000 kcal". */
-export function describeCalorieDay({ date, total, calorieGoal }: CalorieDay): string {
-  const caloriesText = total ? `${describeTotal(total)} of ${formatInteger(calorieGoal)} kcal` : 'nothing logged';
-  return `${formatDate(date, 'EEEE, MMMM d')}: ${caloriesText}`;
+/** Returns "1,263 of 2,000 kcal" or "nothing logged". */
+export function describeDayCalories({ total, calorieGoal }: CalorieDay): string {
+  return total ? `${describeTotal(total)} of ${formatInteger(calorieGoal)} kcal` : 'nothing logged';
 }
 
 export const MINOR_NUTRIENTS = [

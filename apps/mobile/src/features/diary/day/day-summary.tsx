@@ -42,7 +42,7 @@ export function DaySummary({ entries, goal }: { entries: DiaryEntry[]; goal: Goa
         <Touchable
           role="button"
           className="-mr-4 min-h-11 justify-center pl-2 pr-4"
-          onPress={() => router.push('/trends')}
+          onPress={() => router.navigate('/trends')}
         >
           <Text variant="secondary" weight="semibold" color="accent">
             Trends

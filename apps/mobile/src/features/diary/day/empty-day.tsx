@@ -46,7 +46,7 @@ export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProp
         ))}
       </View>
       <Card className="-mb-14">
-        <ListRow icon={ChartColumn} title="Trends" onPress={() => router.push('/trends')} />
+        <ListRow icon={ChartColumn} title="Trends" onPress={() => router.navigate('/trends')} />
       </Card>
     </>
   );

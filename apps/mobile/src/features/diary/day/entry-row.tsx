@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { DiaryEntry } from '../../../data/diary/entry';
@@ -33,9 +33,14 @@ function renderDeleteBackground() {
 export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry }) {
   const deleteEntry = useDeleteEntry();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
   const servingsText = formatCount(entry.servings, 'serving');
   const caloriesText = entry.calories === null ? null : formatInteger(entry.calories * entry.servings);
   const spokenCalories = caloriesText === null ? 'calories not listed' : `${caloriesText} kcal`;
+
+  function openEntry(): void {
+    router.navigate({ pathname: '/entries/[entryId]', params: { entryId: entry.id } });
+  }
 
   async function deleteRow(): Promise<void> {
     if (!(await deleteEntry(entry))) swipeable.current?.close();
@@ -49,6 +54,8 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry })
       overshootRight={false}
       animationOptions={SWIPE_SPRING}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableOpen={() => void deleteRow()}
     >
       <View className="bg-surface">
@@ -59,7 +66,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry })
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => void deleteRow()}
           className="flex-row items-center gap-3 px-4 py-2.5"
-          onPress={() => router.navigate({ pathname: '/entries/[entryId]', params: { entryId: entry.id } })}
+          onPress={isSwiped ? undefined : openEntry}
         >
           <View className="flex-1">
             <Text weight="medium">{entry.name}</Text>

@@ -7,7 +7,7 @@ import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { getProgressColor, type CalorieDay } from '../calorie-days';
-import { describeCalorieDay } from '../entry-text';
+import { describeDayCalories } from '../entry-text';
 
 const RING_SIZE = 38;
 const RING_STROKE_WIDTH = 3;
@@ -54,7 +54,7 @@ function DayButton({ day, isSelected, isToday, onPress }: DayButtonProps) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={describeCalorieDay(day)}
+      aria-label={`${formatDate(day.date, 'EEEE, MMMM d')}: ${describeDayCalories(day)}`}
       className="flex-1 items-center gap-1"
       onPress={onPress}
     >

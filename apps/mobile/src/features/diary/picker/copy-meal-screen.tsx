@@ -49,7 +49,7 @@ function MealCard({ date, meal, entries, onCopy }: EarlierMeal & { onCopy: () =>
     <Card className="mt-3">
       <Touchable
         role="button"
-        aria-label={`Copy ${meal} from ${dateText}, ${formatCalorieTotal(entries)}`}
+        aria-label={`${MEAL_LABELS[meal]}, ${dateText}, ${formatCalorieTotal(entries)}, Copy`}
         className="flex-row items-center gap-3 px-4 py-2.5"
         onPress={onCopy}
       >

@@ -66,7 +66,7 @@ export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mea
       </Touchable>
       <IconButton
         icon={Plus}
-        label={`Add ${snapshot.name}`}
+        label={snapshot.hallName ? `Log ${snapshot.name} from ${snapshot.hallName}` : `Log ${snapshot.name}`}
         variant="accent"
         onPress={needsReview ? openFood : () => void logFood(snapshot, { date, meal })}
       />

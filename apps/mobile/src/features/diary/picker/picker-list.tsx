@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Copy from 'lucide-react-native/icons/copy';
 import Heart from 'lucide-react-native/icons/heart';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -34,7 +35,7 @@ const TAB_SEGMENTS = [
 ] as const;
 
 const EMPTY_TABS = {
-  recent: { icon: Clock, title: 'No recent foods yet', message: 'Search the campus menus above to add your first.' },
+  recent: { icon: Clock, title: 'No recent foods yet', message: 'Search the menus to add your first.' },
   frequent: { icon: Repeat, title: 'No frequent foods yet', message: 'Foods you log more than once show up here.' },
   favorites: { icon: Heart, title: 'No favorite foods yet', message: 'Tap the heart on a food to keep it here.' },
   custom: { icon: SquarePen, title: 'No custom foods yet', message: 'Add a food once and it’s here next time.' },
@@ -59,7 +60,7 @@ function NoMatches({ query, onAddCustomFood }: { query: string; onAddCustomFood:
   const hasContent = useContentSection('overview') !== null;
   return (
     <EmptyState
-      icon={SearchX}
+      icon={hasContent ? SearchX : CloudDownload}
       title={hasContent ? `No food matches “${query}”` : 'Connect once to load campus data'}
       message={hasContent ? 'Check the spelling, or add it yourself.' : 'Custom foods work without a connection.'}
       action={{ label: 'Add custom food', onPress: onAddCustomFood }}

@@ -51,22 +51,35 @@ function Plot({ days, width }: { days: CalorieDay[]; width: number }) {
   );
 }
 
-function AxisLabels({ days }: { days: CalorieDay[] }) {
-  const isWeek = days.length === 7;
-  const labelledDays = days.filter((_, index) => isWeek || [0, days.length >> 1, days.length - 1].includes(index));
+/** A week leaves room for every day's total. */
+function WeekAxis({ days }: { days: CalorieDay[] }) {
+  return (
+    <View className="flex-row">
+      {days.map(({ date, total }) => (
+        <View key={date} className="flex-1 items-center">
+          <Text variant="caption" color="textSecondary" isScaleLimited>
+            {formatDate(date, 'EEE')}
+          </Text>
+          <Text variant="caption" weight="semibold" isScaleLimited numberOfLines={1} adjustsFontSizeToFit>
+            {total ? formatInteger(total.amount) : '–'}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function DateAxis({ days }: { days: CalorieDay[] }) {
+  const labelledIndexes = [0, Math.floor(days.length / 2), days.length - 1];
   return (
     <View className="flex-row justify-between">
-      {labelledDays.map(({ date }) => (
-        <Text
-          key={date}
-          variant="caption"
-          color="textSecondary"
-          isScaleLimited
-          className={isWeek ? 'flex-1 text-center' : ''}
-        >
-          {formatDate(date, isWeek ? 'EEE' : 'MMM d')}
-        </Text>
-      ))}
+      {days
+        .filter((_, index) => labelledIndexes.includes(index))
+        .map(({ date }) => (
+          <Text key={date} variant="caption" color="textSecondary" isScaleLimited>
+            {formatDate(date, 'MMM d')}
+          </Text>
+        ))}
     </View>
   );
 }
@@ -93,7 +106,7 @@ export function CalorieChart({ days, calorieGoal }: { days: CalorieDay[]; calori
       <View style={{ height: CHART_HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && <Plot days={days} width={width} />}
       </View>
-      <AxisLabels days={days} />
+      {days.length === 7 ? <WeekAxis days={days} /> : <DateAxis days={days} />}
       <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
         <LegendItem label={`Goal ${formatInteger(calorieGoal)}`} swatchClassName="h-px w-3 bg-text" />
         {aboveGoalCount > 0 && <LegendItem label="Above goal" swatchClassName="size-2.5 rounded-sm bg-amber" />}

@@ -13,14 +13,14 @@ import { formatRelativeDate } from '../../../format/dates';
 import { formatInteger } from '../../../format/numbers';
 import { CardSegment } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
-import { navigateBack, NavigationBar } from '../../../ui/headers';
+import { NavigationBar } from '../../../ui/headers';
 import { Screen, ScrollBody, useScrollProps } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import type { CalorieDay } from '../calorie-days';
 import { DiaryPlaceholder } from '../diary-placeholder';
-import { describeCalorieDay } from '../entry-text';
+import { describeDayCalories } from '../entry-text';
 import { computeTrend } from './trend';
 import { TrendSummary } from './trend-summary';
 
@@ -28,14 +28,15 @@ const MAX_DAY_COUNT = 90;
 const PERIOD_SEGMENTS = [7, 30, MAX_DAY_COUNT].map((dayCount) => ({ value: dayCount, label: `${dayCount} days` }));
 
 function DayRow({ day, today }: { day: CalorieDay; today: string }) {
+  const dateText = formatRelativeDate(day.date, today);
   return (
     <Touchable
       role="button"
-      aria-label={describeCalorieDay(day)}
+      aria-label={`${dateText}: ${describeDayCalories(day)}`}
       className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-3"
       onPress={() => router.push({ pathname: '/diary', params: { date: day.date } })}
     >
-      <Text weight="medium">{formatRelativeDate(day.date, today)}</Text>
+      <Text weight="medium">{dateText}</Text>
       <Text variant="secondary" color="textSecondary" isTabular>
         <Text weight="semibold" isTabular>
           {day.total && formatTotal(day.total)}
@@ -55,9 +56,9 @@ function TrendList({ data, dayCount, today }: { data: DiaryData; dayCount: numbe
       <ScrollBody>
         <EmptyState
           icon={ChartColumn}
-          title={`Nothing logged in the last ${dayCount} days`}
-          message="Days with entries show up here, with your averages."
-          action={{ label: 'Go back', onPress: navigateBack }}
+          title="No days to show yet"
+          message={`Nothing is logged in the last ${dayCount} days.`}
+          action={{ label: 'Back to diary', onPress: () => router.dismissTo('/diary') }}
         />
       </ScrollBody>
     );
