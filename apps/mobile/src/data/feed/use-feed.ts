@@ -27,3 +27,5 @@ export function useFeed({ isActive }: { isActive: boolean }) {
     hasNoSource: entry !== null && feed === null,
   };
 }
+
+export type FeedState = ReturnType<typeof useFeed>;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@campus-helper/core/time/durations';
 import { useAdapters } from '../../adapters/adapters';
 import type { CacheEntry } from '../../database/cache-database';
 import { getProviderTimeMs } from '../provider-time';
-import { useCachedResource } from '../use-cached-resource';
+import { useCachedResource, type CachedResource } from '../use-cached-resource';
 import { useClockValue } from '../use-clock';
 
 /** The shortest time between downloads, for a backend that can only serve a stale snapshot. */
@@ -14,6 +14,8 @@ export interface Weather {
   updatedAtMs: number;
 }
 
+export type WeatherDownload = Pick<CachedResource<WeatherSnapshot>, 'error' | 'isDownloading' | 'refresh'>;
+
 /** The time that the snapshot spent in the backend's cache counts toward its 30 minutes. */
 function getEntryMaxAgeMs(entry: CacheEntry<WeatherSnapshot>): number {
   const ageAtDownloadMs = entry.fetchedAtMs - getProviderTimeMs(entry);
@@ -23,7 +25,7 @@ function getEntryMaxAgeMs(entry: CacheEntry<WeatherSnapshot>): number {
 /** `weather` is null when there is no snapshot under 24 hours old. */
 export function useWeather({ isActive }: { isActive: boolean }) {
   const { weatherService } = useAdapters();
-  const { entry, ...status } = useCachedResource({
+  const { entry, isLoading, ...download } = useCachedResource({
     key: 'weather',
     maxAgeMs: getEntryMaxAgeMs,
     download: weatherService.fetchWeather,
@@ -32,5 +34,9 @@ export function useWeather({ isActive }: { isActive: boolean }) {
   const weather: Weather | null = entry && { snapshot: entry.value, updatedAtMs: getProviderTimeMs(entry) };
   // The difference is negative after the clock has moved back.
   const isExpired = useClockValue((nowMs) => !!weather && Math.abs(nowMs - weather.updatedAtMs) >= WEATHER_MAX_AGE_MS);
-  return { ...status, weather: isExpired ? null : weather };
+  return {
+    weather: isExpired ? null : weather,
+    isLoading: isLoading || (isExpired && download.isDownloading),
+    download,
+  };
 }

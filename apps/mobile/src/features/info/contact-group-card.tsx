@@ -1,0 +1,66 @@
+import type { Contact } from '@campus-helper/core/content/schema';
+import { parsePhoneNumber } from '@campus-helper/core/phone/phone-number';
+import Globe from 'lucide-react-native/icons/globe';
+import Phone from 'lucide-react-native/icons/phone';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { useCallPhone } from '../../components/use-call-phone';
+import { useOpenLink } from '../../components/use-open-link';
+import { Divider } from '../../ui/card';
+import { SectionLabel } from '../../ui/headers';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import type { ContactGroup } from './contact-groups';
+
+function ContactRow({ contact, isEmergency }: { contact: Contact; isEmergency: boolean }) {
+  const callPhone = useCallPhone();
+  const openLink = useOpenLink();
+  const { name, phone, note, url } = contact;
+  const phoneNumber = parsePhoneNumber(phone);
+  const phoneText = phoneNumber?.displayText ?? phone;
+  const isNamedByNumber = name === phoneText;
+
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-1 py-3 pl-4 pr-3">
+      <View accessible className="flex-1">
+        <Text weight="semibold">{name}</Text>
+        {!isNamedByNumber && <Text variant="secondary">{phoneText}</Text>}
+        {note ? (
+          <Text variant="secondary" color="textSecondary">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {url ? <IconButton icon={Globe} label={`${name} website`} variant="plain" onPress={() => openLink(url)} /> : null}
+      {phoneNumber && (
+        <Touchable
+          role="button"
+          aria-label={isNamedByNumber ? `Call ${name}` : `Call ${name}, ${phoneText}`}
+          className={`size-11 items-center justify-center rounded-full ${isEmergency ? 'bg-danger' : 'bg-accentSurface'}`}
+          onPress={() => callPhone(phoneNumber)}
+        >
+          <Icon icon={Phone} color={isEmergency ? 'dangerSurface' : 'accent'} isFilled={isEmergency} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ContactGroupCard({ group }: { group: ContactGroup }) {
+  const { title, isEmergency, contacts } = group;
+  return (
+    <View>
+      <SectionLabel title={title} color={isEmergency ? 'danger' : undefined} />
+      <View className={`rounded-card ${isEmergency ? 'bg-dangerSurface' : 'bg-surface'}`}>
+        {contacts.map((contact, index) => (
+          <Fragment key={contact.id}>
+            {index > 0 && (isEmergency ? <View className="ml-4 h-px bg-danger opacity-20" /> : <Divider />)}
+            <ContactRow contact={contact} isEmergency={isEmergency} />
+          </Fragment>
+        ))}
+      </View>
+    </View>
+  );
+}
