@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { buildCampusClock } from '../../../../../../test/builders/campus-clock';
+import { buildDailyRules, buildHall, buildMenu } from '../../../../../../test/builders/content';
+import { getHallState } from '../hours/hall-state';
+import { describeAvailability } from './availability-text';
+
+const HALL_STATE = getHallState({ hall: buildHall(), rules: buildDailyRules() }, buildCampusClock('2026-12-02T12:00'));
+
+test.each([
+  ['Always on the menu', []],
+  ['On today’s menu: Lunch, Dinner', [buildMenu({ label: 'Dinner' }), buildMenu({ label: 'Lunch' })]],
+  ['On tomorrow’s menu: Dinner', [buildMenu({ weekday: 4 })]],
+  ['On Monday’s menu: Dinner', [buildMenu({ weekday: 1 })]],
+  ['Not on a published menu this week', [buildMenu({ validTo: '2026-11-30' })]],
+])('says "%s"', (expectedText, menus) => {
+  expect(describeAvailability('wrap', HALL_STATE, menus)).toBe(expectedText);
+});
