@@ -188,6 +188,15 @@ export default [
     },
   },
   {
+    name: 'hall-jumped',
+    async open(page, { halls }) {
+      await openHall(page, findRow(halls));
+      await page.getByRole('radio', { name: 'All items' }).click();
+      await pressButton(page, /^Jump from/);
+      await page.getByRole('radiogroup', { name: 'Jump to' }).getByRole('radio').nth(3).click();
+    },
+  },
+  {
     name: 'hall-search',
     async open(page, { halls }) {
       await openHall(page, findRow(halls));

@@ -12,7 +12,7 @@ const COMPOUND_WORD_PATTERN = /\S+[-.&]\S+/g;
 
 export interface TextIndex<Item> {
   /** Returns the items with a name that has every word of `query`, or a word that starts with it, best first. */
-  findMatches: (query: string) => Item[];
+  findMatches: (query: string, options?: { allowsTypos: boolean }) => Item[];
 }
 
 /** Returns the texts by which an item is found, such as its name, abbreviation and aliases. */
@@ -71,8 +71,8 @@ export async function buildTextIndex<Item>(
   });
   await nameIndex.addAllAsync([...itemsByName.keys()], { chunkSize: CHUNK_SIZE });
 
-  function findNames(query: string): string[] {
-    for (const editDistance of EDIT_DISTANCES) {
+  function findNames(query: string, editDistances: number[]): string[] {
+    for (const editDistance of editDistances) {
       const results = nameIndex.search(query, { fuzzy: (word) => Math.min(editDistance, getMaxEditDistance(word)) });
       if (results.length > 0) return results.map((result) => String(result.id));
     }
@@ -80,9 +80,10 @@ export async function buildTextIndex<Item>(
   }
 
   return {
-    findMatches(query) {
+    findMatches(query, { allowsTypos } = { allowsTypos: true }) {
       const exactNames = namesByPlainName.get(splitWords(query).join('')) ?? [];
-      return [...new Set([...exactNames, ...findNames(query)].flatMap((name) => itemsByName.get(name) ?? []))];
+      const matchingNames = findNames(query, allowsTypos ? EDIT_DISTANCES : [0]);
+      return [...new Set([...exactNames, ...matchingNames].flatMap((name) => itemsByName.get(name) ?? []))];
     },
   };
 }

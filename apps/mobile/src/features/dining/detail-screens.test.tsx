@@ -1,6 +1,7 @@
 import type { Content, MenuItem } from '@campus-helper/core/content/schema';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
+import { listTexts } from '../../../../../test/app/list-order';
 import { launchApp } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl } from '../../../../../test/app/user-actions';
 import {
@@ -38,7 +39,7 @@ function openItem(overrides: Partial<MenuItem> = {}) {
 }
 
 function listFoodNames(): unknown[] {
-  return screen.getAllByText(/^(Oatmeal|Salad|Satay|Steak|Tacos)$/).map((element) => element.props.children);
+  return listTexts(/^(Oatmeal|Salad|Satay|Steak|Tacos)$/);
 }
 
 async function selectFilter(name: string): Promise<void> {
@@ -158,6 +159,15 @@ describe('menu', () => {
     await pressControl('radio', 'Most protein first');
 
     expect(listFoodNames()).toEqual(['Steak', 'Satay', 'Salad']);
+  });
+
+  test('offers the categories of a long menu to jump to', async () => {
+    const categories = ['Grill', 'Pizza', 'Soups', 'Salads', 'Drinks'];
+    await openHall({ menuItems: categories.map((category) => buildMenuItem({ id: category, category })) });
+
+    await pressButton('Jump from Grill to another category');
+
+    expect(screen.getByRole('radio', { name: /^Drinks/ })).toBeOnTheScreen();
   });
 
   test('searches all the hall’s items', async () => {

@@ -2,6 +2,7 @@ import type { HoursRule } from '@campus-helper/core/content/schema';
 import { MINUTE_MS } from '@campus-helper/core/time/durations';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
+import { listTexts } from '../../../../../test/app/list-order';
 import { advanceTime, launchApp, TestPhone } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl, pullToRefresh } from '../../../../../test/app/user-actions';
 import {
@@ -34,10 +35,6 @@ function launchWithHours(hoursRules: HoursRule[], time: string, timeZone?: strin
 
 function getCommonsRow() {
   return screen.getByRole('button', { name: /^The Commons,/ });
-}
-
-function listTexts(pattern: RegExp): unknown[] {
-  return screen.getAllByText(pattern).map((element) => element.props.children);
 }
 
 async function addFavorite(phone: TestPhone, url: string): Promise<void> {
@@ -123,7 +120,7 @@ describe('walking estimate', () => {
 
     await phone.launchApp();
 
-    expect(getCommonsRow()).toHaveAccessibleName(/about 6 min on foot, Closes before you get there$/);
+    expect(getCommonsRow()).toHaveAccessibleName(/Closes before you get there.*about 6 min on foot$/);
   });
 
   test('never asks for the location permission', async () => {
@@ -175,6 +172,23 @@ describe('search', () => {
     ]);
   });
 
+  test('finds a hall by one of its venues', async () => {
+    await launchWithHours([...buildDailyRules(), buildHoursRule({ label: 'Noodle Bar' })], '2026-12-02T12:00');
+
+    await enterText(SEARCH_LABEL, 'noodle');
+
+    expect(getCommonsRow()).toHaveAccessibleName(/^The Commons, Open, Includes Noodle Bar/);
+  });
+
+  test('takes no food’s name for a misspelled hall', async () => {
+    await launchApp({ content: { ...TWO_HALLS, menuItems: [buildMenuItem({ name: 'Roasted Beets' })] } });
+
+    await enterText(SEARCH_LABEL, 'beets');
+
+    expect(screen.getByText('Roasted Beets')).toBeOnTheScreen();
+    expect(screen.queryByText("Deet's Place")).not.toBeOnTheScreen();
+  });
+
   test('names the hall of an item and whether it is open', async () => {
     await launchApp({ content: TWO_HALLS });
 
@@ -211,7 +225,7 @@ describe('favorites', () => {
     await pullToRefresh();
 
     expect(screen.getByRole('heading', { name: 'Favorites on today’s menu' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Chicken Wrap, favorite, The Commons, Open/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Chicken Wrap, The Commons, Open.*favorite$/ })).toBeOnTheScreen();
   });
 
   test('flags an excluded allergen on a favorite instead of hiding it', async () => {
@@ -222,7 +236,7 @@ describe('favorites', () => {
 
     await pressControl('radio', 'Favorites');
 
-    expect(screen.getByRole('button', { name: /^Chicken Satay.*Contains peanuts$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Chicken Satay.*Contains peanuts/ })).toBeOnTheScreen();
   });
 });
 

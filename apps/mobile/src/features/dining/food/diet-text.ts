@@ -10,5 +10,5 @@ export function formatTagName(tag: string): string {
 export function formatFilterSummary(filter: DietFilter, hiddenCount: number): string {
   const exclusions = filter.excludedAllergens.map((allergen) => `no ${formatAllergens([allergen])}`);
   const description = formatTagName([...filter.requiredDietTags, ...exclusions].join(', '));
-  return `${description} · ${formatInteger(hiddenCount)} hidden`;
+  return `${description} · ${hiddenCount === 0 ? 'none' : formatInteger(hiddenCount)} hidden`;
 }

@@ -30,7 +30,7 @@ export const FoodRow = memo(function FoodRow({ item, hallName, hallStatusKind, i
   const { logMenuItem } = useLogFood();
   const summary = formatFoodSummary(item);
   const hallStatus = hallStatusKind && STATUS_LABELS[hallStatusKind];
-  const labelParts = [item.name, isFavorite && 'favorite', hallName, hallStatus, summary, allergenWarning];
+  const labelParts = [item.name, hallName, hallStatus, summary, allergenWarning, isFavorite && 'favorite'];
 
   function openItem(): void {
     router.navigate({ pathname: '/items/[itemId]', params: { itemId: item.id } });

@@ -28,7 +28,7 @@ export function formatCalories(item: MenuItem): string {
 /** Returns "194 kcal · 16 g protein · 1 each · $4.50". */
 export function formatFoodSummary(item: MenuItem): string {
   return joinDetails([
-    formatCalories(item),
+    formatCalories(item) + (hasImplausibleCalories(item) ? ' (looks too high)' : ''),
     item.proteinG != null && `${formatInteger(item.proteinG)} g protein`,
     item.servingText,
     item.price != null && formatPrice(item.price),

@@ -21,6 +21,10 @@ function listUsualPeriods(label: string): Period[] {
   return USUAL_MEAL_PERIODS.filter(({ pattern }) => pattern.test(label));
 }
 
+export function isMealLabel(label: string): boolean {
+  return listUsualPeriods(label).length > 0;
+}
+
 function getSpan(periods: Period[]): Period | null {
   const [firstPeriod] = periods;
   const lastPeriod = periods.at(-1);
@@ -54,6 +58,6 @@ export function listClosedVenues(rules: HoursRule[], date: string, clock: Campus
   const cancelledLabels = listLabelHours(rules, date).flatMap(({ label, closedNote, periods }) =>
     label !== null && closedNote !== null && periods.length === 0 ? [label] : [],
   );
-  const endedVenues = listClosedLabels(rules, date, clock).filter((label) => listUsualPeriods(label).length === 0);
+  const endedVenues = listClosedLabels(rules, date, clock).filter((label) => !isMealLabel(label));
   return [...endedVenues, ...cancelledLabels];
 }

@@ -9,8 +9,3 @@ export function collectItemIds(menus: Menu[]): Set<string> {
   }
   return itemIds;
 }
-
-/** `scheduledItemIds` are the items of all menus. An item that is on no menu is always available. */
-export function isAvailable(itemId: string, menuItemIds: Set<string>, scheduledItemIds: Set<string>): boolean {
-  return menuItemIds.has(itemId) || !scheduledItemIds.has(itemId);
-}

@@ -20,7 +20,7 @@ export function NoResultsState({ query }: { query: string }) {
     <EmptyState
       icon={SearchX}
       title={`No results for “${query}”`}
-      message="Try another name, or log it as your own food."
+      message="Try another name, or add it yourself."
       action={{ label: 'Add custom food', onPress: () => router.navigate('/custom-food') }}
     />
   );

@@ -13,7 +13,11 @@ import { Touchable, type TouchableProps } from '../../../ui/touchable';
 
 function ActionTile({ icon, label, ...props }: { icon: LucideIcon; label: string } & Omit<TouchableProps, 'role'>) {
   return (
-    <Touchable role="button" className="grow items-center gap-1 rounded-button bg-surface px-2 py-2.5" {...props}>
+    <Touchable
+      role="button"
+      className="min-w-[27%] grow items-center gap-1 rounded-button bg-surface px-2 py-2.5"
+      {...props}
+    >
       <Icon icon={icon} color="accent" />
       <Text variant="caption" weight="semibold" color="accent">
         {label}

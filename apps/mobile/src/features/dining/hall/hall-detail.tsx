@@ -11,41 +11,54 @@ import { DietFilterSummary } from '../food/diet-filter-summary';
 import { FoodRow } from '../food/food-row';
 import { getRowKey, getRowType, type FoodListRow, type HeadingListRow } from '../food/food-sections';
 import { AllHiddenState, NoResultsState } from '../food/no-food-states';
-import { SectionHeading } from '../food/section-heading';
 import type { HallState } from '../hours/hall-state';
 import { useRefreshHours } from '../hours/use-refresh-hours';
 import { HallBar, HallSearchBar } from './hall-bar';
 import { HallSummary } from './hall-summary';
 import { MenuControls } from './menu-controls';
+import { MenuHeading } from './menu-heading';
+import { OptionSheet } from './option-sheet';
 import { useMenuRows } from './use-menu-rows';
 import { useMenuSelection } from './use-menu-selection';
 
 /** The scroll offset at which the large title has left the screen. */
 const TITLE_HEIGHT = 40;
 
-function renderRow({ item: row }: { item: HeadingListRow | FoodListRow }) {
-  if (row.type === 'heading') return <SectionHeading title={row.title} note={row.note} />;
-  return <FoodRow item={row.item} isFirst={row.isFirst} isLast={row.isLast} />;
-}
+/** A menu with fewer sections is quicker to scroll through than to jump in. */
+const MIN_JUMP_SECTION_COUNT = 5;
+
+type MenuRow = HeadingListRow | FoodListRow;
 
 export function HallDetail({ hallState, food }: { hallState: HallState; food: HallFood }) {
   const { hall, today } = hallState;
   const [query, setQuery] = useState<string | null>(null);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [jumpOriginKey, setJumpOriginKey] = useState<string | null>(null);
   const selection = useMenuSelection(hallState, food.menus);
   const { rows, hiddenCount } = useMenuRows({ food, selection, today, query });
   const refreshControl = usePullToRefresh(useRefreshHours());
   const scrollProps = useScrollProps();
-  const listRef = useRef<FlashListRef<HeadingListRow | FoodListRow>>(null);
+  const listRef = useRef<FlashListRef<MenuRow>>(null);
   const isSearching = query !== null;
   const hasItems = food.items.length > 0;
+  const headings = rows.filter((row) => row.type === 'heading');
   const openFilter = () => setIsFilterOpen(true);
 
   const changeQuery = useCallback((newQuery: string | null) => {
     setQuery(newQuery);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
+
+  function scrollToRow(key: string): void {
+    void listRef.current?.scrollToIndex({ index: rows.findIndex((row) => row.key === key), animated: false });
+  }
+
+  function renderRow({ item: row }: { item: MenuRow }) {
+    if (row.type === 'food') return <FoodRow item={row.item} isFirst={row.isFirst} isLast={row.isLast} />;
+    const canJump = headings.length >= MIN_JUMP_SECTION_COUNT;
+    return <MenuHeading row={row} onJump={canJump ? () => setJumpOriginKey(row.key) : undefined} />;
+  }
 
   function renderEmptyState() {
     if (hiddenCount > 0) return <AllHiddenState hiddenCount={hiddenCount} onEditFilter={openFilter} />;
@@ -84,6 +97,15 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
         {...scrollProps}
       />
       {isFilterOpen && <DietFilterSheet onClose={() => setIsFilterOpen(false)} />}
+      {jumpOriginKey !== null && (
+        <OptionSheet
+          title="Jump to"
+          options={headings.map(({ key, title }) => ({ value: key, label: title }))}
+          selectedValue={jumpOriginKey}
+          onSelect={scrollToRow}
+          onClose={() => setJumpOriginKey(null)}
+        />
+      )}
     </Screen>
   );
 }

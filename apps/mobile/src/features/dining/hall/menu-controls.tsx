@@ -126,7 +126,7 @@ export function MenuControls({ onEditFilter, ...menuProps }: MenuProps & { onEdi
   return (
     <View className="gap-3">
       <View>
-        <View className="flex-row items-center gap-0.5 pl-1">
+        <View className="flex-row items-center gap-1.5 pl-1">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text variant="title" role="heading">
               Menu

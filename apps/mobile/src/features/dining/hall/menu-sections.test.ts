@@ -30,6 +30,22 @@ test.each([
   expect(listSectionIds(sortOrder)).toEqual([expectedIds]);
 });
 
+test('ranks an implausible item last', () => {
+  const items = [buildMenuItem({ id: 'pizza', calories: 2448, proteinG: 119 }), buildMenuItem()];
+
+  const { sections } = listMenuSections(items, NO_FILTER, 'most-protein');
+
+  expect(sections[0]?.items.map((item) => item.id)).toEqual(['wrap', 'pizza']);
+});
+
+test('keeps the order of the menu', () => {
+  const menu = buildMenu({ itemIds: ['chicken', 'broth', 'burger', 'soup'] });
+
+  const items = selectMenuItems(ITEMS, [menu], new Set(menu.itemIds));
+
+  expect(items.map((item) => item.id)).toEqual(['chicken', 'broth', 'burger', 'soup']);
+});
+
 test('adds the items that are on no menu to every menu', () => {
   const items = selectMenuItems(ITEMS, [buildMenu({ itemIds: ['burger'] })], new Set(['burger', 'soup', 'broth']));
 

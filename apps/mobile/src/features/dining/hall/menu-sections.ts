@@ -1,7 +1,8 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
+import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
 import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
 import { createUnlistedSection, type FoodSection } from '../food/food-sections';
-import { collectItemIds, isAvailable } from '../food/menu-schedule';
+import { collectItemIds } from '../food/menu-schedule';
 
 export const SORT_ORDERS = ['category', 'most-protein', 'fewest-calories', 'most-calories'] as const;
 
@@ -25,19 +26,24 @@ export interface FilteredSections {
   hiddenCount: number;
 }
 
-/** Returns the items on `menus` and those that are always available. Without `menus`, returns all items. */
+/** Returns the items of `menus` in the menus' order, then those that are on no menu. Without `menus`, all items. */
 export function selectMenuItems(items: MenuItem[], menus: Menu[], scheduledItemIds: Set<string>): MenuItem[] {
   if (menus.length === 0) return items;
-  const menuItemIds = collectItemIds(menus);
-  return items.filter((item) => isAvailable(item.id, menuItemIds, scheduledItemIds));
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const menuItems = [...collectItemIds(menus)].flatMap((itemId) => itemsById.get(itemId) ?? []);
+  return [...menuItems, ...items.filter((item) => !scheduledItemIds.has(item.id))];
 }
 
-/** An unknown amount sorts last in either direction. */
+/** An unknown or implausible amount sorts last in either direction. */
 function sortItems(items: MenuItem[], sortOrder: SortOrder): MenuItem[] {
   if (sortOrder === 'category') return items;
   const { key, direction } = NUTRIENT_ORDERS[sortOrder];
-  const getRank = (item: MenuItem) => (item[key] == null ? Number.MAX_SAFE_INTEGER : item[key] * direction);
-  return [...items].sort((left, right) => getRank(left) - getRank(right));
+  const getRank = (item: MenuItem) =>
+    item[key] == null || hasImplausibleCalories(item) ? Number.MAX_SAFE_INTEGER : item[key] * direction;
+  return items
+    .map((item) => ({ item, rank: getRank(item) }))
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ item }) => item);
 }
 
 function groupByCategory(items: MenuItem[]): FoodSection[] {

@@ -7,17 +7,22 @@ import { MENU_DAY_COUNT } from '../food/menu-schedule';
 import type { HallState } from '../hours/hall-state';
 import { formatInlineDayName } from '../hours/hours-text';
 
+interface Availability {
+  summary: string;
+  mealLabels: string[];
+}
+
 /** Says on which of the coming days the item is next on a menu, and at which meals. */
-export function describeAvailability(itemId: string, hallState: HallState, menus: Menu[]): string {
+export function describeAvailability(itemId: string, hallState: HallState, menus: Menu[]): Availability {
   const { hall, rules, status, today } = hallState;
   const itemMenus = menus.filter((menu) => menu.hallId === hall.id && menu.itemIds.includes(itemId));
-  if (itemMenus.length === 0) return 'Always on the menu';
+  if (itemMenus.length === 0) return { summary: 'Always on the menu', mealLabels: [] };
 
   for (const date of listDates(status.serviceDate, MENU_DAY_COUNT)) {
     const labels = itemMenus.filter(appliesToDate(date)).map((menu) => menu.label);
     if (labels.length === 0 || getDayHours(rules, date).kind === 'closed') continue;
-    const meals = listMealPeriods(labels, rules, date).map((meal) => meal.label);
-    return `On ${formatInlineDayName(date, today)}’s menu: ${meals.join(', ')}`;
+    const mealLabels = listMealPeriods(labels, rules, date).map((meal) => meal.label);
+    return { summary: `On ${formatInlineDayName(date, today)}’s menu`, mealLabels };
   }
-  return 'Not on a published menu this week';
+  return { summary: 'Not on a published menu this week', mealLabels: [] };
 }

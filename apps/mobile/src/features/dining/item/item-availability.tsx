@@ -18,13 +18,15 @@ interface ItemAvailabilityProps {
 
 export const ItemAvailability = memo(function ItemAvailability({ item, hallState, menus }: ItemAvailabilityProps) {
   const { hall, status, today } = hallState;
+  const { summary, mealLabels } = describeAvailability(item.id, hallState, menus);
+  const hallStatus = joinDetails([hall.name, formatStatus(status), formatNextOpening(status, today)]);
   return (
     <>
       <Card>
         <ListRow
           icon={Utensils}
-          title={describeAvailability(item.id, hallState, menus)}
-          subtitle={joinDetails([hall.name, formatStatus(status), formatNextOpening(status, today)])}
+          title={summary}
+          subtitle={mealLabels.length > 0 ? `${mealLabels.join(', ')}\n${hallStatus}` : hallStatus}
           onPress={() => router.dismissTo({ pathname: '/halls/[hallId]', params: { hallId: hall.id } })}
         />
       </Card>

@@ -9,11 +9,11 @@ import { EntryControls } from '../../../components/entry-controls';
 import { FavoriteButton } from '../../../components/favorite-button';
 import { useLogFood } from '../../../components/use-log-food';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
+import { getAllergenWarning } from '../../../data/diet/diet-filter';
+import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { formatInteger } from '../../../format/numbers';
 import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
 import { navigateBack, NavigationBar } from '../../../ui/headers';
-import { ListRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Screen, ScrollBody } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -30,28 +30,27 @@ interface ItemDetailProps {
   initialChoice: PortionChoice;
 }
 
-function CopyRow({ item, choice: { date, meal } }: { item: MenuItem; choice: PortionChoice }) {
-  return (
-    <Card>
-      <ListRow
-        icon={CopyPlus}
-        title="Copy as custom food"
-        subtitle="Log it with your own numbers"
-        onPress={() => router.navigate({ pathname: '/custom-food', params: { copyItemId: item.id, date, meal } })}
-      />
-    </Card>
-  );
-}
-
 export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetailProps) {
   const [choice, setChoice] = useState(initialChoice);
   const { logMenuItem } = useLogFood();
+  // A warning about the user's own allergens comes before the numbers, where even a small phone shows it.
+  const hasAllergenWarning = getAllergenWarning(item, useDietFilter()) !== null;
   const totalCalories = item.calories != null && `${formatInteger(item.calories * (choice.servings ?? 1))} kcal`;
 
   async function addToDiary(): Promise<void> {
     if (await logMenuItem(item, choice)) navigateBack();
   }
 
+  function copyAsCustomFood(): void {
+    router.navigate({
+      pathname: '/custom-food',
+      params: { copyItemId: item.id, date: choice.date, meal: choice.meal },
+    });
+  }
+
+  const copyButton = (
+    <Button label="Copy as custom food" icon={CopyPlus} variant="secondary" onPress={copyAsCustomFood} />
+  );
   const footer = (
     <>
       <EntryControls choice={choice} onChange={setChoice} />
@@ -72,16 +71,18 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
           </Text>
           <DietTags item={item} />
         </View>
-        <AllergenNotice item={item} />
-        {hasImplausibleCalories(item) && (
-          <Notice icon={TriangleAlert} tone="warning">
-            The calorie value looks too high for one serving.
-          </Notice>
-        )}
-        {needsReview(item) && <CopyRow item={item} choice={choice} />}
-        <NutritionCard item={item} />
+        {hasAllergenWarning && <AllergenNotice item={item} />}
+        <NutritionCard item={item}>
+          {hasImplausibleCalories(item) && (
+            <Notice icon={TriangleAlert} tone="warning">
+              This value looks too high for one serving.
+            </Notice>
+          )}
+          {needsReview(item) && copyButton}
+        </NutritionCard>
+        {!hasAllergenWarning && <AllergenNotice item={item} />}
         <ItemAvailability item={item} hallState={hallState} menus={menus} />
-        {!needsReview(item) && <CopyRow item={item} choice={choice} />}
+        {!needsReview(item) && copyButton}
       </ScrollBody>
     </Screen>
   );

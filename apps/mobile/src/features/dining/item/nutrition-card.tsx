@@ -1,5 +1,5 @@
 import type { MenuItem } from '@campus-helper/core/content/schema';
-import { memo } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { formatDecimal, formatInteger } from '../../../format/numbers';
 import { Card, RowCard } from '../../../ui/card';
@@ -27,7 +27,7 @@ function EnergyBar({ item }: { item: MenuItem }) {
   const presentNutrients = MACRONUTRIENTS.filter(({ key }) => item[key]);
   if (presentNutrients.length === 0 || MACRONUTRIENTS.some(({ key }) => item[key] == null)) return null;
   return (
-    <View aria-hidden className="mt-2 h-2 flex-row gap-[3px]">
+    <View aria-hidden className="h-2 flex-row gap-[3px]">
       {presentNutrients.map(({ key, kcalPerG, colorClassName }) => (
         <View
           key={key}
@@ -61,10 +61,11 @@ function NutrientRow({ item, row }: { item: MenuItem; row: (typeof NUTRIENT_ROWS
   );
 }
 
-export const NutritionCard = memo(function NutritionCard({ item }: { item: MenuItem }) {
+/** `children` follow the calories, which they comment on. */
+export function NutritionCard({ item, children }: PropsWithChildren<{ item: MenuItem }>) {
   return (
     <Card>
-      <View className={`px-4 pt-3.5 ${hasNutrition(item) ? 'pb-1.5' : 'pb-3.5'}`}>
+      <View className={`gap-2 px-4 pt-3.5 ${hasNutrition(item) ? 'pb-1.5' : 'pb-3.5'}`}>
         <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {item.calories == null ? (
             <Text variant="title" className="shrink">
@@ -83,6 +84,7 @@ export const NutritionCard = memo(function NutritionCard({ item }: { item: MenuI
             per {item.servingText || 'serving'}
           </Text>
         </View>
+        {children}
         <EnergyBar item={item} />
       </View>
       {hasNutrition(item) && (
@@ -94,4 +96,4 @@ export const NutritionCard = memo(function NutritionCard({ item }: { item: MenuI
       )}
     </Card>
   );
-});
+}

@@ -40,7 +40,9 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
     const cardPosition = { isFirst: row.isFirst, isLast: row.isLast };
     if (row.type === 'hall') {
       const walkMinutes = estimateWalkMinutes(position, row.hallState.hall);
-      return <HallRow hallState={row.hallState} walkMinutes={walkMinutes} {...cardPosition} />;
+      return (
+        <HallRow hallState={row.hallState} venueName={row.venueName} walkMinutes={walkMinutes} {...cardPosition} />
+      );
     }
     const state = hallStates.find(({ hall }) => hall.id === row.item.hallId);
     return (

@@ -1,4 +1,4 @@
-import type { Hall, MenuItem } from '@campus-helper/core/content/schema';
+import type { MenuItem } from '@campus-helper/core/content/schema';
 import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
 import {
   createUnlistedSection,
@@ -8,6 +8,7 @@ import {
   type HeadingListRow,
 } from '../food/food-sections';
 import type { HallState } from '../hours/hall-state';
+import type { SearchMatches } from './dining-search';
 import type { FoodRanker, RankedFood } from './food-ranking';
 
 /** More favorite foods would push the halls off the first screen. The Favorites chip shows them all. */
@@ -19,6 +20,8 @@ export interface HallListRow {
   type: 'hall';
   key: string;
   hallState: HallState;
+  /** The venue by which a search found the hall. */
+  venueName?: string;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -41,8 +44,8 @@ function createHallRows(hallStates: HallState[]): HallListRow[] {
   }));
 }
 
-function createTitledHallRows(hallStates: HallState[]): DiningRow[] {
-  return hallStates.length > 0 ? [HALLS_HEADING, ...createHallRows(hallStates)] : [];
+function addHallsHeading(hallRows: HallListRow[]): DiningRow[] {
+  return hallRows.length > 0 ? [HALLS_HEADING, ...hallRows] : [];
 }
 
 function createAvailabilitySections({ openItems, closedItems, otherItems }: RankedFood): FoodSection[] {
@@ -86,26 +89,33 @@ export function listBrowseRows({ scope, hallStates, favoriteHallIds, favoriteFoo
   const visibleHalls = scope === 'open' ? sortedHalls.filter(isHallOpen) : sortedHalls;
   const featuredItems = scope === 'open' ? openItems : [...openItems, ...closedItems];
   if (featuredItems.length === 0) return createHallRows(visibleHalls);
-  return [...flattenSections([createFeaturedSection(featuredItems)]), ...createTitledHallRows(visibleHalls)];
+  return [...flattenSections([createFeaturedSection(featuredItems)]), ...addHallsHeading(createHallRows(visibleHalls))];
+}
+
+function createHallResultRows(hallStates: HallState[], { hallNames }: SearchMatches): HallListRow[] {
+  const statesByHallId = new Map(hallStates.map((state) => [state.hall.id, state]));
+  const hallIds = new Set(hallNames.map(({ hallId }) => hallId));
+  return createHallRows([...hallIds].flatMap((hallId) => statesByHallId.get(hallId) ?? [])).map((row) => {
+    const { hall } = row.hallState;
+    const bestName = hallNames.find(({ hallId }) => hallId === hall.id)?.name;
+    return bestName === hall.name ? row : { ...row, venueName: bestName };
+  });
 }
 
 interface SearchInput {
   hallStates: HallState[];
-  matchingHalls: Hall[];
-  matchingItems: MenuItem[];
+  searchMatches: SearchMatches;
   filter: DietFilter;
   rankFood: FoodRanker;
 }
 
 export function listSearchRows(input: SearchInput): { rows: DiningRow[]; hiddenCount: number } {
-  const { hallStates, matchingHalls, matchingItems, filter, rankFood } = input;
-  const statesByHall = new Map(hallStates.map((state) => [state.hall, state]));
-  const { matches, unlistedItems, hiddenCount } = filterItems(matchingItems, filter);
+  const { hallStates, searchMatches, filter, rankFood } = input;
+  const { matches, unlistedItems, hiddenCount } = filterItems(searchMatches.items, filter);
   const { openItems, closedItems, otherItems } = rankFood(unlistedItems);
   const foodRows = flattenSections([
     ...createAvailabilitySections(rankFood(matches)),
     createUnlistedSection([...openItems, ...closedItems, ...otherItems]),
   ]);
-  const hallRows = createTitledHallRows(matchingHalls.flatMap((hall) => statesByHall.get(hall) ?? []));
-  return { rows: [...hallRows, ...foodRows], hiddenCount };
+  return { rows: [...addHallsHeading(createHallResultRows(hallStates, searchMatches)), ...foodRows], hiddenCount };
 }

@@ -7,7 +7,7 @@ import type { HallScope } from './dining-rows';
 const EMPTY_STATES = {
   all: { icon: Utensils, title: 'No dining halls are listed', message: 'Pull down to check again.' },
   open: { icon: Moon, title: 'Nothing is open right now', message: 'The full list shows when each hall opens.' },
-  favorites: { icon: Heart, title: 'No favorites yet', message: 'Tap the heart on a hall or a food to keep it here.' },
+  favorites: { icon: Heart, title: 'No favorites yet', message: 'Tap the heart on any hall or food.' },
 };
 
 export function EmptyScopeState({ scope, onShowAll }: { scope: HallScope; onShowAll: () => void }) {

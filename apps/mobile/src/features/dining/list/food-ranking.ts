@@ -1,6 +1,6 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
 import { appliesToDate } from '@campus-helper/core/hours/schedule';
-import { collectItemIds, isAvailable } from '../food/menu-schedule';
+import { collectItemIds } from '../food/menu-schedule';
 import type { HallState } from '../hours/hall-state';
 
 export interface RankedFood {
@@ -14,7 +14,10 @@ export interface RankedFood {
 /** Splits `items` by availability, and keeps their order within each group. */
 export type FoodRanker = (items: MenuItem[]) => RankedFood;
 
-/** `scheduledItemIds` are the items of all `menus`. A hall that is closed all day serves nothing. */
+/**
+ * `scheduledItemIds` are the items of all `menus`; any other item is on every day's menu.
+ * A hall that is closed all day serves nothing.
+ */
 export function createFoodRanker(hallStates: HallState[], menus: Menu[], scheduledItemIds: Set<string>): FoodRanker {
   const servingHalls = hallStates.filter(({ dayHours }) => dayHours.kind !== 'closed');
   const statusesByHallId = new Map(servingHalls.map(({ hall, status }) => [hall.id, status]));
@@ -29,7 +32,8 @@ export function createFoodRanker(hallStates: HallState[], menus: Menu[], schedul
     const rankedFood: RankedFood = { openItems: [], closedItems: [], otherItems: [] };
     for (const item of items) {
       const status = statusesByHallId.get(item.hallId);
-      if (!status || !isAvailable(item.id, todayItemIds, scheduledItemIds)) rankedFood.otherItems.push(item);
+      const isOnMenu = todayItemIds.has(item.id) || !scheduledItemIds.has(item.id);
+      if (!status || !isOnMenu) rankedFood.otherItems.push(item);
       else if (status.kind === 'open') rankedFood.openItems.push(item);
       else rankedFood.closedItems.push(item);
     }

@@ -9,6 +9,7 @@ import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { FavoriteName } from '../food/favorite-name';
+import { joinDetails } from '../food/food-text';
 import { closesBeforeArrival, type HallState } from '../hours/hall-state';
 import { formatDayHours, formatNextOpening, formatStatus } from '../hours/hours-text';
 import { StatusBadge } from '../hours/status-badge';
@@ -19,26 +20,31 @@ function formatRowHours({ dayHours }: HallState): string | null {
   return dayHours.kind === 'closed' ? (dayHours.closedNote ?? 'Closed today') : null;
 }
 
+function formatRowDetail({ hall, status, today }: HallState, venueName?: string): string {
+  const nextOpening = formatNextOpening(status, today);
+  return venueName ? joinDetails([`Includes ${venueName}`, nextOpening]) : (nextOpening ?? hall.area);
+}
+
 interface HallRowProps extends CardPosition {
   hallState: HallState;
+  venueName?: string;
   walkMinutes: number | null;
 }
 
-export const HallRow = memo(function HallRow({ hallState, walkMinutes, isFirst, isLast }: HallRowProps) {
-  const { hall, status, today } = hallState;
+export const HallRow = memo(function HallRow({ hallState, venueName, walkMinutes, isFirst, isLast }: HallRowProps) {
+  const { hall, status } = hallState;
   const isFavorite = useFavoriteIds('hall').includes(hall.id);
-  const detail = formatNextOpening(status, today) ?? hall.area;
+  const isOutOfReach = closesBeforeArrival(status, walkMinutes);
+  const detail = isOutOfReach ? 'Closes before you get there' : formatRowDetail(hallState, venueName);
   const hours = formatRowHours(hallState);
   const walkEstimate = walkMinutes === null ? null : formatWalkEstimate(walkMinutes);
-  const arrivalWarning = closesBeforeArrival(status, walkMinutes) ? 'Closes before you get there' : null;
   const labelParts = [
     hall.name,
-    isFavorite && 'favorite',
     formatStatus(status),
     detail,
     hours,
     walkEstimate && `${walkEstimate} on foot`,
-    arrivalWarning,
+    isFavorite && 'favorite',
   ];
 
   return (
@@ -56,11 +62,11 @@ export const HallRow = memo(function HallRow({ hallState, walkMinutes, isFirst, 
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text
             variant="secondary"
-            weight={arrivalWarning ? 'medium' : 'regular'}
-            color={arrivalWarning ? 'warning' : 'textSecondary'}
+            weight={isOutOfReach ? 'medium' : 'regular'}
+            color={isOutOfReach ? 'warning' : 'textSecondary'}
             className="shrink"
           >
-            {arrivalWarning ?? detail}
+            {detail}
           </Text>
           <Text variant="secondary" color="textSecondary" className="shrink">
             {hours}

@@ -1,4 +1,3 @@
-import type { Hall } from '@campus-helper/core/content/schema';
 import { useMemo } from 'react';
 import { useAllFood, useContentSection } from '../../../data/content/use-content';
 import { useDietFilter } from '../../../data/diet/use-diet-filter';
@@ -8,9 +7,10 @@ import { createTextIndexHook } from '../../../data/search/use-text-index';
 import { collectItemIds } from '../food/menu-schedule';
 import type { HallState } from '../hours/hall-state';
 import { listBrowseRows, listSearchRows, type DiningRow, type HallScope } from './dining-rows';
+import { listHallNames, searchDining, type HallName } from './dining-search';
 import { createFoodRanker } from './food-ranking';
 
-const useHallIndex = createTextIndexHook((hall: Hall) => [hall.name]);
+const useHallIndex = createTextIndexHook(({ name }: HallName) => [name]);
 
 interface DiningRows {
   rows: DiningRow[];
@@ -22,9 +22,10 @@ interface DiningRows {
 
 /** Returns the search results for `query`, or the halls and favorites of `scope` when it is empty. */
 export function useDiningRows(hallStates: HallState[], scope: HallScope, query: string): DiningRows {
-  const halls = useContentSection('overview')?.halls;
+  const overview = useContentSection('overview');
   const food = useAllFood();
-  const hallIndex = useHallIndex(halls);
+  const hallNames = useMemo(() => overview && listHallNames(overview.halls, overview.hoursRules), [overview]);
+  const hallIndex = useHallIndex(hallNames);
   const foodIndex = useFoodIndex(food?.items);
   const filter = useDietFilter();
   const favoriteHallIds = useFavoriteIds('hall');
@@ -45,9 +46,8 @@ export function useDiningRows(hallStates: HallState[], scope: HallScope, query: 
         isPending: false,
       };
     }
-    const matchingHalls = hallIndex?.findMatches(query) ?? [];
-    const matchingItems = foodIndex?.findMatches(query) ?? [];
-    const results = listSearchRows({ hallStates, matchingHalls, matchingItems, filter, rankFood });
+    const searchMatches = searchDining(query, hallIndex, foodIndex);
+    const results = listSearchRows({ hallStates, searchMatches, filter, rankFood });
     return { ...results, isPending: food !== null && foodIndex === null };
   }, [query, scope, hallStates, food, hallIndex, foodIndex, filter, favoriteHallIds, favoriteItemIds, rankFood]);
 }
