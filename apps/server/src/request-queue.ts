@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-const REQUESTS_PER_ITERATION = 8;
+const REQUESTS_PER_ITERATION = 4;
 
 /**
  * Handles requests in arrival order, a few per iteration of the event loop. Node accepts only one new connection per

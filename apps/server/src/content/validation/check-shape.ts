@@ -41,7 +41,7 @@ export function checkShape(json: unknown): Problems & { partialContent: PartialC
 
 function createChecker(schema: z.core.$ZodType): Checker {
   if (schema instanceof z.ZodLazy) return createChecker(schema.unwrap());
-  if (schema instanceof z.ZodObject) return createObjectChecker(schema.shape as z.ZodRawShape);
+  if (schema instanceof z.ZodObject) return createObjectChecker(schema.shape);
   if (schema instanceof z.ZodArray) return createArrayChecker(schema.element);
   // Every optional field of the content schema is also nullable.
   if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable) {
