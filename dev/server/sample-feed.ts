@@ -24,7 +24,7 @@ const SAMPLE_POSTS: SamplePost[] = [
   {
     topic: 'dining',
     ageMinutes: 28,
-    text: 'Late-night breakfast is back this week. Pancakes start at 9 PM 🥞 #CampusEats',
+    text: 'Late-night breakfast is back this week. Pancakes start at 9 PM. #CampusEats',
     image: { name: 'pancakes', alt: 'A stack of pancakes with butter, syrup and berries' },
   },
   {

@@ -10,3 +10,8 @@ function parseColor(text: string) {
 export function getContrastRatio(foreground: string, background: string): number {
   return axe.commons.color.getContrast(parseColor(background), parseColor(foreground));
 }
+
+/** Returns the opaque color of a translucent `overlay` on an opaque `background`. */
+export function flattenColors(overlay: string, background: string): string {
+  return axe.commons.color.flattenColors(parseColor(overlay), parseColor(background)).toHexString();
+}

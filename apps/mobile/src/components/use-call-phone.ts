@@ -16,7 +16,7 @@ export function useCallPhone(): (phoneNumber: PhoneNumber) => void {
   async function callPhone({ url, displayText }: PhoneNumber): Promise<void> {
     if (await dialer.dial(url)) return;
     showToast({
-      message: `No call was started. The number is ${displayText}.`,
+      message: `No call was started. The number is\n${displayText}.`,
       action: { label: 'Copy number', onPress: () => void copyNumber(displayText) },
       isPersistent: true,
     });

@@ -92,7 +92,7 @@ export function FeedPlaceholder({ state, accounts }: { state: FeedState; account
     <EmptyState
       icon={isOnline ? CloudOff : WifiOff}
       title={isOnline ? 'Couldn’t load the feed' : 'You’re offline'}
-      message={isOnline ? 'Campus news isn’t answering right now.' : 'Posts will load when you’re connected again.'}
+      message={isOnline ? 'Please try again in a few minutes.' : 'Posts will load when you’re connected again.'}
       action={{ label: 'Try again', ...retry }}
     />
   );

@@ -24,13 +24,11 @@ function getLinkTarget(url: string): LinkTarget {
 
 function PostHeader({ post }: PostProps) {
   const openLink = useOpenLink();
-  const origin = formatPostOrigin(post);
   const accountUrl = post.accountUrl ?? post.url;
   return (
     <View className="flex-row items-center justify-between gap-3">
       <Touchable
         role="link"
-        aria-label={`${post.accountName}, ${origin}`}
         className="min-h-11 shrink flex-row items-center gap-2.5"
         onPress={() => openLink(accountUrl, getLinkTarget(accountUrl))}
       >
@@ -38,7 +36,7 @@ function PostHeader({ post }: PostProps) {
         <View className="shrink">
           <Text weight="semibold">{post.accountName}</Text>
           <Text variant="secondary" color="textSecondary">
-            {origin}
+            {formatPostOrigin(post)}
           </Text>
         </View>
       </Touchable>

@@ -24,16 +24,17 @@ export function PostImage({ url, description }: { url: string; description: stri
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   if (failedUrl === url) return null;
   return (
-    <View className="mt-1 aspect-[2/1] overflow-hidden rounded-field bg-fill">
-      <Image
-        accessible
-        alt={description ?? 'Photo'}
-        source={url}
-        recyclingKey={url}
-        transition={FADE_IN_MS}
-        style={StyleSheet.absoluteFill}
-        onError={() => setFailedUrl(url)}
-      />
+    <View accessible role="img" aria-label={description ?? 'Photo'} className="mt-1">
+      <View aria-hidden className="aspect-[2/1] overflow-hidden rounded-field bg-fill">
+        <Image
+          alt=""
+          source={url}
+          recyclingKey={url}
+          transition={FADE_IN_MS}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUrl(url)}
+        />
+      </View>
     </View>
   );
 }

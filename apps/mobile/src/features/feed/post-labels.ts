@@ -23,8 +23,9 @@ export function formatHandle(handle: string): string {
   return handle.startsWith('@') ? handle : `@${handle}`;
 }
 
-/** Returns the first character of the first two words. */
+/** Returns the first character of the first and the last word. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
+  return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
 }

@@ -20,30 +20,36 @@ function ContactRow({ contact, isEmergency }: { contact: Contact; isEmergency: b
   const { name, phone, note, url } = contact;
   const phoneNumber = parsePhoneNumber(phone);
   const phoneText = phoneNumber?.displayText ?? phone;
+  // A contact that is named by its number, such as 911, has its note in the position of the number.
   const isNamedByNumber = name === phoneText;
+  const [subtitle, footnote] = isNamedByNumber ? [note, null] : [phoneText, note];
 
   return (
-    <View className="min-h-[68px] flex-row items-center gap-1 py-3 pl-4 pr-3">
-      <View accessible className="flex-1">
-        <Text weight="semibold">{name}</Text>
-        {!isNamedByNumber && <Text variant="secondary">{phoneText}</Text>}
-        {note ? (
-          <Text variant="secondary" color="textSecondary">
-            {note}
-          </Text>
+    <View className="py-3 pl-4 pr-3">
+      <View className="flex-row items-center gap-1">
+        <View accessible className="flex-1">
+          <Text weight="semibold">{name}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {url ? (
+          <IconButton icon={Globe} label={`${name} website`} variant="plain" onPress={() => openLink(url)} />
         ) : null}
+        {phoneNumber && (
+          <Touchable
+            role="button"
+            aria-label={isNamedByNumber ? `Call ${name}` : `Call ${name}, ${phoneText}`}
+            className={`size-11 items-center justify-center rounded-full ${isEmergency ? 'bg-danger' : 'bg-accentSurface'}`}
+            onPress={() => callPhone(phoneNumber)}
+          >
+            <Icon icon={Phone} color={isEmergency ? 'dangerSurface' : 'accent'} isFilled={isEmergency} />
+          </Touchable>
+        )}
       </View>
-      {url ? <IconButton icon={Globe} label={`${name} website`} variant="plain" onPress={() => openLink(url)} /> : null}
-      {phoneNumber && (
-        <Touchable
-          role="button"
-          aria-label={isNamedByNumber ? `Call ${name}` : `Call ${name}, ${phoneText}`}
-          className={`size-11 items-center justify-center rounded-full ${isEmergency ? 'bg-danger' : 'bg-accentSurface'}`}
-          onPress={() => callPhone(phoneNumber)}
-        >
-          <Icon icon={Phone} color={isEmergency ? 'dangerSurface' : 'accent'} isFilled={isEmergency} />
-        </Touchable>
-      )}
+      {footnote ? (
+        <Text variant="secondary" color="textSecondary">
+          {footnote}
+        </Text>
+      ) : null}
     </View>
   );
 }

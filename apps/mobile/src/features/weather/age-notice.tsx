@@ -22,7 +22,7 @@ export function AgeNotice({ updatedAtMs, download }: { updatedAtMs: number; down
   if (ageText === null) return null;
 
   return (
-    <SkyPanel radius="button" className="min-h-11 flex-row flex-wrap items-center justify-end">
+    <SkyPanel radius="button" className="min-h-11 flex-row flex-wrap content-center items-center justify-end">
       <View className="min-w-44 flex-1 flex-row items-center gap-2.5 px-3 py-2">
         <Icon icon={problem?.icon ?? History} color="onBrand" size={18} />
         <SkyText variant="secondary" className="flex-1">

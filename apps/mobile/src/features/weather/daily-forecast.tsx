@@ -58,37 +58,32 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
     describePrecipitation(day.precipPct),
   ];
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={sentence.filter(Boolean).join(', ')}
-      className="min-h-[42px] flex-row items-center gap-2 py-1 pr-3.5"
-    >
-      <View className="flex-1">
-        <SkyText variant="secondary" weight="semibold">
+    <View accessible role="group" aria-label={sentence.filter(Boolean).join(', ')} className="py-1 pr-3.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+        <SkyText variant="secondary" weight="semibold" className="grow">
           {formatDayName(day.date, today, 'EEE')}
         </SkyText>
-        {day.condition ? (
-          <SkyText variant="caption" color="secondary">
-            {day.condition}
+        <View className="min-w-16 flex-row items-center gap-1.5">
+          <WeatherIcon name={day.iconCode} size={20} />
+          <SkyText variant="caption" weight="medium" color="precipitation" isScaleLimited>
+            {formatPercentage(day.precipPct)}
           </SkyText>
-        ) : null}
+        </View>
+        <View className="w-[47%] flex-row items-center gap-1.5">
+          <SkyText variant="secondary" color="secondary" isTabular isScaleLimited className="min-w-9 text-right">
+            {low}
+          </SkyText>
+          <TemperatureBar day={day} weekRange={weekRange} />
+          <SkyText variant="secondary" weight="semibold" isTabular isScaleLimited className="min-w-9 text-right">
+            {high}
+          </SkyText>
+        </View>
       </View>
-      <View className="w-[68px] flex-row flex-wrap items-center gap-x-1.5">
-        <WeatherIcon name={day.iconCode} />
-        <SkyText variant="caption" weight="medium" color="precipitation" isScaleLimited>
-          {formatPercentage(day.precipPct)}
+      {day.condition ? (
+        <SkyText variant="caption" color="secondary" className="-mt-0.5">
+          {day.condition}
         </SkyText>
-      </View>
-      <View className="w-[40%] flex-row items-center gap-1.5">
-        <SkyText variant="secondary" color="secondary" isTabular isScaleLimited className="min-w-8 text-right">
-          {low}
-        </SkyText>
-        <TemperatureBar day={day} weekRange={weekRange} />
-        <SkyText variant="secondary" weight="semibold" isTabular isScaleLimited className="min-w-8 text-right">
-          {high}
-        </SkyText>
-      </View>
+      ) : null}
     </View>
   );
 }
@@ -96,7 +91,7 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
 export function DailyForecast({ days, today, unit }: { days: WeatherDay[]; today: string; unit: TempUnit }) {
   const weekRange = getTemperatureRange(days);
   return (
-    <SkyPanel className="py-0.5 pl-3.5">
+    <SkyPanel className="py-1 pl-3.5">
       {days.map((day, index) => (
         <View key={day.date} style={index > 0 && { borderTopWidth: 1, borderColor: SKY_DIVIDER_COLOR }}>
           <DayRow day={day} today={today} unit={unit} weekRange={weekRange} />

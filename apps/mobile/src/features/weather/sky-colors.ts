@@ -25,7 +25,7 @@ export const SKY_COLORS: Record<SkyName, Record<ColorSchemeName, SkyColors>> = {
   'rainy-day': { light: buildBrightSky('#2C4A63', '#456A85'), dark: buildDarkSky('#12222F', '#244156') },
   'snowy-day': { light: buildBrightSky('#4A6398', '#5A6FA3'), dark: buildDarkSky('#1C2542', '#36426B') },
   storm: { light: buildDarkSky('#292844', '#484668'), dark: buildDarkSky('#171628', '#34324F') },
-  twilight: { light: buildBrightSky('#34407F', '#A3555B'), dark: buildDarkSky('#181C44', '#63343F') },
+  twilight: { light: buildBrightSky('#2C3B88', '#AE4C66'), dark: buildDarkSky('#181C44', '#63343F') },
   'clear-night': { light: CLEAR_NIGHT, dark: CLEAR_NIGHT },
   'cloudy-night': { light: CLOUDY_NIGHT, dark: CLOUDY_NIGHT },
 };

@@ -8,7 +8,7 @@ import CloudMoon from 'lucide-react-native/icons/cloud-moon';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Haze from 'lucide-react-native/icons/haze';
-import MoonStar from 'lucide-react-native/icons/moon-star';
+import Moon from 'lucide-react-native/icons/moon';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -49,7 +49,7 @@ const ICONS: Record<IconName, IconStyle> = {
 };
 
 const NIGHT_ICONS: Partial<Record<IconName, IconStyle>> = {
-  clear: { glyph: MoonStar },
+  clear: { glyph: Moon },
   'partly-cloudy': { glyph: CloudMoon },
   haze: { glyph: CloudFog },
 };
