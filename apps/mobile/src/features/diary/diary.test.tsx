@@ -142,7 +142,7 @@ describe('the day', () => {
 describe('deleting', () => {
   test('acceptance check 4: undo within 5 s restores a swiped entry and the totals', async () => {
     await launchWithDiary({ entries: [WRAP] });
-    await swipeEntry('Chicken Wrap');
+    await swipeEntry(WRAP);
     expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
 
     await advanceTime(4500);
@@ -152,9 +152,17 @@ describe('deleting', () => {
     expect(screen.getByLabelText('675 of 2,000 kcal, 34%')).toBeOnTheScreen();
   });
 
+  test('keeps an entry after a short swipe', async () => {
+    await launchWithDiary({ entries: [WRAP] });
+
+    await swipeEntry(WRAP, 40);
+
+    expect(screen.getByText('Chicken Wrap')).toBeOnTheScreen();
+  });
+
   test('withdraws Undo after 5 s', async () => {
     await launchWithDiary({ entries: [WRAP] });
-    await swipeEntry('Chicken Wrap');
+    await swipeEntry(WRAP);
 
     await advanceTime(5000);
 
@@ -163,8 +171,8 @@ describe('deleting', () => {
 
   test('restores both of two entries deleted within 5 s', async () => {
     const phone = await launchWithDiary({ entries: [WRAP, SOUP] });
-    await swipeEntry('Chicken Wrap');
-    await swipeEntry('Tomato Soup');
+    await swipeEntry(WRAP);
+    await swipeEntry(SOUP);
 
     await pressButton('Undo');
 
@@ -173,7 +181,7 @@ describe('deleting', () => {
 
   test('offers Undo again when restoring fails', async () => {
     const phone = await launchWithDiary({ entries: [WRAP] });
-    await swipeEntry('Chicken Wrap');
+    await swipeEntry(WRAP);
     phone.storage.fillDisk();
     await pressButton('Undo');
 

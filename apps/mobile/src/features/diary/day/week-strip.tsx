@@ -92,7 +92,9 @@ export function WeekStrip({ days, selectedDate, today, onSelect }: WeekStripProp
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .hitSlop({ left: -BACK_GESTURE_WIDTH })
-    .onEnd(({ translationX }) => onSelect(addDays(selectedDate, translationX > 0 ? -7 : 7)));
+    .onEnd(({ translationX }, isReleased) => {
+      if (isReleased) onSelect(addDays(selectedDate, translationX > 0 ? -7 : 7));
+    });
 
   return (
     <GestureDetector gesture={swipeGesture}>
