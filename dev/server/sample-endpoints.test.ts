@@ -20,6 +20,12 @@ test('serves labelled weather for SAMPLE_TIME in the campus time zone', async ()
   expect(snapshot).toMatchObject({ isSample: true, fetchedAt: '2026-12-03T00:35:00.000Z', isDaylight: false });
 });
 
+test('prefers the time in the query to SAMPLE_TIME', async () => {
+  const feed = feedSchema.parse(await fetchSample('/v1/feed?sampleTime=2027-03-15T12:00:00Z', '2026-12-02T19:35'));
+
+  expect(feed.fetchedAt).toBe('2027-03-15T12:00:00.000Z');
+});
+
 test('serves labelled posts for the real time without SAMPLE_TIME', async () => {
   const feed = feedSchema.parse(await fetchSample('/v1/feed'));
 

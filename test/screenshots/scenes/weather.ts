@@ -65,6 +65,14 @@ export default [
     days: days.map((day, index) => (index === 0 ? { ...day, highC: null, precipPct: null } : day)),
   })),
   {
+    name: 'weather-week',
+    time: AFTERNOON,
+    async open(page) {
+      await openWeather(page);
+      await page.getByText('Sample weather').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'weather-alert',
     time: AFTERNOON,
     async open(page) {

@@ -41,7 +41,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
               </Text>
               <IconButton icon={X} label="Close" variant="fill" onPress={onClose} />
             </View>
-            <ScrollView className="grow-0" contentContainerClassName="gap-3 px-4 py-2">
+            <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-3 px-4 py-2">
               {children}
             </ScrollView>
             {footer ? <View className="gap-2 px-4 pt-2">{footer}</View> : null}

@@ -24,27 +24,33 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }) {
       entering={ENTERING_ANIMATION}
       style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: bottomInset + 12 }}
     >
-      <View role="status" className="min-h-12 flex-row items-center rounded-button bg-text" style={FLOATING_SHADOW}>
-        <Text variant="secondary" color="background" className="flex-1 px-4 py-3">
+      <View
+        role="status"
+        className="min-h-12 flex-row flex-wrap content-center items-center justify-end rounded-button bg-text"
+        style={FLOATING_SHADOW}
+      >
+        <Text variant="secondary" color="background" className="min-w-48 flex-1 px-4 py-3">
           {message}
         </Text>
-        {action && (
-          <Touchable
-            role="button"
-            className="min-h-12 justify-center px-4"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="secondary" weight="bold" color="background">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-        {isPersistent && (
-          <IconButton icon={X} label="Dismiss" variant="plain" color="background" onPress={dismissToast} />
-        )}
+        <View className="flex-row items-center">
+          {action && (
+            <Touchable
+              role="button"
+              className="min-h-12 justify-center px-4"
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            >
+              <Text variant="secondary" weight="bold" color="background">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+          {isPersistent && (
+            <IconButton icon={X} label="Dismiss" variant="plain" color="background" onPress={dismissToast} />
+          )}
+        </View>
       </View>
     </Animated.View>
   );

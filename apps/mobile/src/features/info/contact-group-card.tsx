@@ -46,7 +46,7 @@ function ContactRow({ contact, isEmergency }: { contact: Contact; isEmergency: b
         )}
       </View>
       {footnote ? (
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" className="mt-0.5">
           {footnote}
         </Text>
       ) : null}

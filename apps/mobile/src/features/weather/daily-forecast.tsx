@@ -80,7 +80,7 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
         </View>
       </View>
       {day.condition ? (
-        <SkyText variant="caption" color="secondary" className="-mt-0.5">
+        <SkyText variant="caption" color="secondary">
           {day.condition}
         </SkyText>
       ) : null}

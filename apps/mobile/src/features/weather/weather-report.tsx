@@ -36,7 +36,7 @@ export function WeatherReport({ weather, download }: { weather: Weather; downloa
         <View className="gap-2 pt-2">
           <View className="flex-row items-center gap-3 pl-1">
             <View className="flex-1">
-              <SkyText variant="title" role="heading">
+              <SkyText variant="title" role="heading" isScaleLimited>
                 {campus?.town ?? 'Weather'}
               </SkyText>
               <SkyText variant="caption" color="secondary">
