@@ -91,7 +91,7 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
 export function DailyForecast({ days, today, unit }: { days: WeatherDay[]; today: string; unit: TempUnit }) {
   const weekRange = getTemperatureRange(days);
   return (
-    <SkyPanel className="py-1 pl-3.5">
+    <SkyPanel className="py-0.5 pl-3.5">
       {days.map((day, index) => (
         <View key={day.date} style={index > 0 && { borderTopWidth: 1, borderColor: SKY_DIVIDER_COLOR }}>
           <DayRow day={day} today={today} unit={unit} weekRange={weekRange} />

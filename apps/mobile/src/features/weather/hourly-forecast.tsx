@@ -79,7 +79,7 @@ export function HourlyForecast({ snapshot, unit, timeZone }: HourlyForecastProps
         aria-label="Next 24 hours"
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-2 py-2.5"
+        contentContainerClassName="p-2"
       >
         {entries.map((entry) => {
           const key = `${entry.kind}/${entry.timeMs}`;

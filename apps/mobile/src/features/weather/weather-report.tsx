@@ -33,7 +33,7 @@ export function WeatherReport({ weather, download }: { weather: Weather; downloa
   return (
     <SkyScreen skyName={skyName}>
       <ScrollView ref={scrollRef} refreshControl={usePullToRefresh(download.refresh, 'onBrand')} {...useScrollProps()}>
-        <View className="gap-2 pt-2">
+        <View className="gap-2 pt-1">
           <View className="flex-row items-center gap-3 pl-1">
             <View className="flex-1">
               <SkyText variant="title" role="heading" isScaleLimited>
