@@ -21,7 +21,10 @@ export function NoResultsState({ query }: { query: string }) {
       icon={SearchX}
       title={`No results for “${query}”`}
       message="Try another name, or add it yourself."
-      action={{ label: 'Add custom food', onPress: () => router.navigate('/custom-food') }}
+      action={{
+        label: 'Add custom food',
+        onPress: () => router.navigate({ pathname: '/custom-food', params: { name: query } }),
+      }}
     />
   );
 }

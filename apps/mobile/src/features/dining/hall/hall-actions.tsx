@@ -15,7 +15,7 @@ function ActionTile({ icon, label, ...props }: { icon: LucideIcon; label: string
   return (
     <Touchable
       role="button"
-      className="min-w-[27%] grow items-center gap-1 rounded-button bg-surface px-2 py-2.5"
+      className="min-w-[24%] grow items-center gap-1 rounded-button bg-surface px-1 py-2.5"
       {...props}
     >
       <Icon icon={icon} color="accent" />

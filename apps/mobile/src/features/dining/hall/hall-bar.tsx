@@ -7,6 +7,7 @@ import { FavoriteButton } from '../../../components/favorite-button';
 import { Button } from '../../../ui/button';
 import { NavigationBar } from '../../../ui/headers';
 import { IconButton } from '../../../ui/icon-button';
+import { Text } from '../../../ui/text';
 import { QueryField } from '../food/query-field';
 
 interface HallBarProps {
@@ -19,7 +20,13 @@ interface HallBarProps {
 export function HallBar({ hall, isTitleVisible, onSearch }: HallBarProps) {
   return (
     <NavigationBar
-      title={isTitleVisible ? hall.name : null}
+      title={
+        isTitleVisible && (
+          <Text weight="semibold" isScaleLimited numberOfLines={1} className="self-stretch pl-1">
+            {hall.name}
+          </Text>
+        )
+      }
       trailing={
         <>
           {onSearch && <IconButton icon={Search} label="Search this hall" onPress={onSearch} />}

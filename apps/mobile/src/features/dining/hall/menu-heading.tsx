@@ -12,7 +12,7 @@ interface MenuHeadingProps {
 
 export function MenuHeading({ row: { title, note }, onJump }: MenuHeadingProps) {
   return (
-    <View className="flex-row items-start pr-2.5">
+    <View className="flex-row items-end pr-2.5">
       <View className="flex-1">
         <SectionHeading title={title} note={note} />
       </View>
@@ -21,7 +21,7 @@ export function MenuHeading({ row: { title, note }, onJump }: MenuHeadingProps) 
           icon={List}
           label={`Jump from ${title} to another category`}
           variant="plain"
-          className="mt-1"
+          className="-mb-1"
           onPress={onJump}
         />
       )}

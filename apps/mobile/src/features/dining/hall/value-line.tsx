@@ -13,9 +13,9 @@ export function ValueLine({ label, values, ...textProps }: ValueLineProps) {
       <Text className="shrink" {...textProps}>
         {label}
       </Text>
-      <View className="shrink">
+      <View className="shrink grow">
         {values.map((value) => (
-          <Text key={value} color="textSecondary" className={values.length > 1 ? 'text-right' : ''} {...textProps}>
+          <Text key={value} color="textSecondary" className="text-right" {...textProps}>
             {value}
           </Text>
         ))}
