@@ -9,11 +9,13 @@ import type { Confirmation } from '../../apps/mobile/src/adapters/system';
 import { createHttpClient } from '../../apps/mobile/src/api/http-client';
 import { createHttpServices } from '../../apps/mobile/src/api/http-services';
 import { buildContent, CAMPUS_TIME_ZONE, parseCampusTime } from '../builders/content';
+import { MemoryMapFiles } from '../support/memory-map-files';
 import { createTestStorage } from '../support/test-storage';
 import { FakeBackend } from './fake-backend';
 import { FakeDatePicker } from './fake-date-picker';
 import { FakeFileSharing } from './fake-file-sharing';
 import { FakeLocation } from './fake-location';
+import { FakeBottomSheet, FakeMapView } from './fake-map-view';
 
 /** Long enough for the reads and downloads that a screen starts, and far shorter than any timeout of the app. */
 const SETTLE_MS = 50;
@@ -46,6 +48,7 @@ export class TestPhone {
   readonly fileSharing = new FakeFileSharing();
   readonly location = new FakeLocation();
   readonly calendarEvents: AllDayEvent[] = [];
+  readonly offlineMapFiles = new MemoryMapFiles();
   readonly dialedUrls: string[] = [];
   readonly confirmations: Confirmation[] = [];
   timeZone: string;
@@ -57,6 +60,7 @@ export class TestPhone {
   private readonly options: TestPhoneOptions;
   private readonly connectivityListeners = new Set<(isOnline: boolean) => void>();
   private readonly appStateListeners = new Set<(state: AppStateStatus) => void>();
+  private readonly backButtonListeners = new Set<() => void>();
   private isOnline: boolean;
   private isRunning = false;
 
@@ -106,12 +110,21 @@ export class TestPhone {
     await advanceTime();
   }
 
+  /** Presses Android's back button on a screen that intercepts it. */
+  async pressBackButton(): Promise<void> {
+    const listener = [...this.backButtonListeners].at(-1);
+    if (!listener) throw new Error('No screen intercepts the back button');
+    act(listener);
+    await advanceTime();
+  }
+
   private createAdapters(): Adapters {
     const client = createHttpClient('http://127.0.0.1', (url, init) =>
       this.isOnline ? this.backend.fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
     );
     return {
       ...createHttpServices(client),
+      BottomSheet: FakeBottomSheet,
       clock: { getTimeMs: () => Date.now(), getTimeZone: () => this.timeZone },
       confirmAction: async (confirmation) => {
         this.confirmations.push(confirmation);
@@ -140,7 +153,16 @@ export class TestPhone {
       },
       fileSharing: this.fileSharing,
       locationProvider: this.location,
-      systemInterface: { isScreenReaderEnabled: async () => this.isScreenReaderEnabled, setAppearance: jest.fn() },
+      MapView: FakeMapView,
+      offlineMapFiles: this.offlineMapFiles,
+      systemInterface: {
+        interceptBackButton: (listener) => {
+          this.backButtonListeners.add(listener);
+          return () => this.backButtonListeners.delete(listener);
+        },
+        isScreenReaderEnabled: async () => this.isScreenReaderEnabled,
+        setAppearance: jest.fn(),
+      },
       ...this.options.adapters,
     };
   }

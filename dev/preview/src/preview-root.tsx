@@ -1,6 +1,7 @@
 import { App } from '../../../apps/mobile/src/app-root';
 import { LIMITED_FONT_SCALE } from '../../../apps/mobile/src/ui/tokens';
 import { createPreviewAdapters } from './adapters/preview-adapters';
+import { enableSimulatedWalks } from './adapters/simulated-walk';
 import { Workbench } from './controls/workbench';
 import { getPreviewSettings, subscribeToPreviewSettings } from './preview-settings';
 
@@ -18,6 +19,7 @@ function applyTextSize(): void {
 
 applyTextSize();
 subscribeToPreviewSettings(applyTextSize);
+if (!isWorkbench) enableSimulatedWalks();
 
 export function PreviewRoot() {
   return isWorkbench ? <Workbench /> : <App adapters={adapters} />;

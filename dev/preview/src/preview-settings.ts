@@ -14,6 +14,10 @@ export interface PreviewSettings {
   isLocationRequested: boolean;
   /** Null is the center of the campus. */
   position: { lat: number; lon: number } | null;
+  /** Directions come from the fixed-route fake, not from the backend. */
+  isRouteFixed: boolean;
+  /** Above 0, the position moves along the route on the map. It returns to 0 at the route's end. */
+  walkSpeedMPerS: number;
   /** 1 is the default size and 2 is 200%. */
   textSize: number;
 }
@@ -27,6 +31,8 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   isLocationDenied: false,
   isLocationRequested: false,
   position: null,
+  isRouteFixed: false,
+  walkSpeedMPerS: 0,
   textSize: 1,
 };
 

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { BottomSheetComponent } from './bottom-sheet';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatabaseFiles } from './database';
@@ -6,11 +7,14 @@ import type { DatePickerComponent } from './date-picker';
 import type { DeviceCalendar } from './device-calendar';
 import type { FileSharing } from './file-sharing';
 import type { LocationProvider } from './location';
+import type { MapViewComponent } from './map-view';
+import type { OfflineMapFiles } from './offline-map-files';
 import type { Services } from './services';
 import type { ConfirmAction, Dialer, SystemInterface } from './system';
 
 /** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
 export interface Adapters extends Services {
+  BottomSheet: BottomSheetComponent;
   clock: Clock;
   confirmAction: ConfirmAction;
   connectivity: Connectivity;
@@ -20,6 +24,9 @@ export interface Adapters extends Services {
   dialer: Dialer;
   fileSharing: FileSharing;
   locationProvider: LocationProvider;
+  /** Null in a build that cannot show a map. */
+  MapView: MapViewComponent | null;
+  offlineMapFiles: OfflineMapFiles;
   systemInterface: SystemInterface;
 }
 

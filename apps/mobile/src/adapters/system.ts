@@ -15,6 +15,8 @@ export interface Dialer {
 }
 
 export interface SystemInterface {
+  /** Gives Android's back button to the latest `listener`. Returns a function that releases it. */
+  interceptBackButton: (listener: () => void) => () => void;
   isScreenReaderEnabled: () => Promise<boolean>;
   /** Sets the color scheme of system-drawn controls: dialogs, pickers and the keyboard. */
   setAppearance: (appearance: 'system' | 'light' | 'dark') => void;

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Alert, Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Alert, Appearance, BackHandler, Linking } from 'react-native';
 import type { ConfirmAction, Dialer, SystemInterface } from '../adapters/system';
 
 export const confirmAction: ConfirmAction = ({ title, message, confirmLabel, cancelLabel = 'Cancel' }) =>
@@ -24,6 +24,13 @@ export const dialer: Dialer = {
 };
 
 export const systemInterface: SystemInterface = {
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -3,14 +3,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAdapters } from '../adapters/adapters';
 import { useContentRefresh } from '../data/content/use-content-refresh';
 import { DataProvider } from '../data/data-provider';
+import { useOfflineMapSync } from '../data/offline-map/use-offline-map-sync';
 import { getSaveFailureMessage } from '../data/storage-message';
 import { createToastStore, ToastContext } from '../ui/toast-store';
 import { AppTheme } from './app-theme';
 import { StackLayout } from './stack-layout';
 
-/** Checks for new content whichever screen is open. It is a component so that a check re-renders nothing else. */
+/** Keeps the content and the offline map current on every screen. As a component, it re-renders nothing else. */
 function ContentRefresher() {
   useContentRefresh();
+  useOfflineMapSync();
   return null;
 }
 

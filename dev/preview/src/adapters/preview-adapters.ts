@@ -1,6 +1,8 @@
 import type { Adapters } from '../../../../apps/mobile/src/adapters/adapters';
 import { createHttpClient } from '../../../../apps/mobile/src/api/http-client';
 import { createHttpServices } from '../../../../apps/mobile/src/api/http-services';
+import { BottomSheet } from '../../../../apps/mobile/src/native/bottom-sheet';
+import { fixedRoutingService } from '../../../fakes/fixed-routing-service';
 import { getApiUrl } from '../preview-backend';
 import { getPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
 import { databaseFiles } from './database-files';
@@ -8,12 +10,17 @@ import { DatePicker } from './date-picker';
 import { fileSharing } from './file-sharing';
 import { locationProvider } from './location-provider';
 import { fetchInPreview } from './preview-fetch';
+import { MapView } from './map-view';
+import { offlineMapFiles } from './offline-map-files';
 
 export function createPreviewAdapters(): Adapters {
   // The controls reload the app when they set the clock.
   const { clockOffsetMs, timeZone } = getPreviewSettings();
+  const services = createHttpServices(createHttpClient(getApiUrl(), fetchInPreview));
+  const getRoutingService = () => (getPreviewSettings().isRouteFixed ? fixedRoutingService : services.routingService);
   return {
-    ...createHttpServices(createHttpClient(getApiUrl(), fetchInPreview)),
+    ...services,
+    BottomSheet,
     clock: { getTimeMs: () => Date.now() + clockOffsetMs, getTimeZone: () => timeZone },
     confirmAction: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
     connectivity: {
@@ -37,7 +44,12 @@ export function createPreviewAdapters(): Adapters {
     },
     fileSharing,
     locationProvider,
+    MapView,
+    offlineMapFiles,
+    routingService: { fetchRoute: (request, timeoutMs) => getRoutingService().fetchRoute(request, timeoutMs) },
     systemInterface: {
+      // A browser has no such button.
+      interceptBackButton: () => () => undefined,
       isScreenReaderEnabled: () => Promise.resolve(false),
       setAppearance(appearance) {
         document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;

@@ -4,11 +4,13 @@ import { useEffect, useRef, useState } from 'react';
 import { getPreviewSettings, subscribeToPreviewSettings, updatePreviewSettings } from '../preview-settings';
 import { ClockControl } from './clock-control';
 import { PositionControl } from './position-control';
+import { WalkControl } from './walk-control';
 
 const TOGGLES = [
   { key: 'isOffline', label: 'Offline' },
   { key: 'isDialingDisabled', label: 'Disable dialing' },
   { key: 'isLocationDenied', label: 'Deny location' },
+  { key: 'isRouteFixed', label: 'Use a fixed route' },
 ] as const;
 
 const TEXT_SIZES = [1, 1.3, 1.6, 2];
@@ -45,6 +47,7 @@ export function Workbench() {
           </label>
         ))}
         <PositionControl position={settings.position} />
+        <WalkControl walkSpeedMPerS={settings.walkSpeedMPerS} />
         <label>
           Text size
           <select

@@ -107,3 +107,17 @@ export function projectOntoLine(plane: Plane, line: Position[], position: Positi
   }
   return nearest;
 }
+
+/** Applies the even-odd rule, which needs no order among the lines. */
+export function isInsideLines([lat, lon]: Position, lines: Position[][]): boolean {
+  let isInside = false;
+  for (const line of lines) {
+    for (let index = 1; index < line.length; index++) {
+      const [fromLat, fromLon] = getPoint(line, index - 1);
+      const [toLat, toLon] = getPoint(line, index);
+      if (fromLat > lat === toLat > lat) continue;
+      if (lon < fromLon + ((lat - fromLat) / (toLat - fromLat)) * (toLon - fromLon)) isInside = !isInside;
+    }
+  }
+  return isInside;
+}

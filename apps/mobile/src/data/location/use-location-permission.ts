@@ -23,7 +23,9 @@ export function useRequestLocationPermission(): () => Promise<LocationPermission
   const { locationProvider } = useAdapters();
   const queryClient = useQueryClient();
   return useCallback(async () => {
-    const permission = await locationProvider.requestPermission().catch(() => 'denied' as const);
+    const answer = await locationProvider.requestPermission().catch(() => null);
+    // A dismissed prompt counts as a refusal, so that no screen keeps waiting for an answer.
+    const permission = answer === 'granted' ? 'granted' : 'denied';
     queryClient.setQueryData(PERMISSION_QUERY_KEY, permission);
     return permission;
   }, [locationProvider, queryClient]);

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { getBoundingBox } from '../../geo/line-index';
-import { getPoint, toPosition, type Position } from '../../geo/plane';
+import { isInsideLines, toPosition, type Position } from '../../geo/plane';
 import type { OsmData, OsmNode, OsmTags, OsmWay } from '../../osm/osm-data';
 
 /** A building or a named area. A multipolygon has one line for each member way. */
@@ -50,20 +50,6 @@ export function listOutlines(osm: OsmData): Outline[] {
   return outlines;
 }
 
-/** Applies the even-odd rule, which needs no order among the lines. */
-function containsPosition({ lines }: Outline, [lat, lon]: Position): boolean {
-  let isInside = false;
-  for (const line of lines) {
-    for (let index = 1; index < line.length; index++) {
-      const [fromLat, fromLon] = getPoint(line, index - 1);
-      const [toLat, toLon] = getPoint(line, index);
-      if (fromLat > lat === toLat > lat) continue;
-      if (lon < fromLon + ((lat - fromLat) / (toLat - fromLat)) * (toLon - fromLon)) isInside = !isInside;
-    }
-  }
-  return isInside;
-}
-
 /** Returns a function that finds an outline around a position. */
 export function createOutlineFinder(outlines: Outline[]): (position: Position) => Outline | undefined {
   // Flatbush rejects an empty index.
@@ -75,6 +61,6 @@ export function createOutlineFinder(outlines: Outline[]): (position: Position) =
   return (position) => {
     const [lat, lon] = position;
     const candidates = boxes.search(lon, lat, lon, lat).map((index) => outlines[index]);
-    return candidates.find((outline) => outline && containsPosition(outline, position));
+    return candidates.find((outline) => outline && isInsideLines(position, outline.lines));
   };
 }
