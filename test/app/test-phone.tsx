@@ -102,9 +102,13 @@ export class TestPhone {
     jest.setSystemTime(parseCampusTime(campusTime).toMillis());
   }
 
+  enterBackground(): void {
+    act(() => this.appStateListeners.forEach((listener) => listener('background')));
+  }
+
   /** Puts the app in the background, and returns to it at `campusTime`. */
   async resumeAt(campusTime: string): Promise<void> {
-    act(() => this.appStateListeners.forEach((listener) => listener('background')));
+    this.enterBackground();
     this.setTime(campusTime);
     act(() => this.appStateListeners.forEach((listener) => listener('active')));
     await advanceTime();

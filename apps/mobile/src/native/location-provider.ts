@@ -30,7 +30,7 @@ export const locationProvider: LocationProvider = {
 
   watchPosition({ onPosition, onError }) {
     const subscription = watchPositionAsync(
-      { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 1, mayShowUserSettingsDialog: false },
+      { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0, mayShowUserSettingsDialog: false },
       (location) => onPosition(toPositionFix(location)),
       onError,
     ).catch(onError);

@@ -13,7 +13,7 @@ export const MARKER_SHAPES = {
   position: { width: 44, height: 44, anchorY: 22 },
 };
 
-export const MAP_LINE_WIDTHS = { route: 6, routeCasing: 10, straight: 3, footprint: 2 };
+export const MAP_LINE_WIDTHS = { route: 6, routeCasing: 10, straight: 3, footprint: 1.5 };
 export const STRAIGHT_LINE_DASHES = [2, 8];
 
 export function getMapColors(scheme: ColorSchemeName) {

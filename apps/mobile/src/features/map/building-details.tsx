@@ -47,22 +47,21 @@ export function BuildingDetails({ target, halls, position, onClose }: BuildingDe
 
   return (
     <View className="gap-3">
-      <View className="flex-row items-start">
-        <View className="flex-1 pt-1">
-          <Text variant="headline" role="heading">
+      <View>
+        <View className="-mt-1 flex-row items-start">
+          <Text variant="headline" role="heading" className="flex-1 pt-1.5">
             {waypoint.name}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {describeTarget(target)}
-          </Text>
-          {aliases.length > 0 && (
-            <Text variant="secondary" color="textSecondary">
-              Also called {aliases.join(', ')}
-            </Text>
-          )}
+          <IconButton icon={X} label="Close" variant="fill" className="-mb-1.5 -mr-1" onPress={onClose} />
         </View>
-        {!hall && building && <FavoriteButton kind="building" targetId={building.id} variant="fill" />}
-        <IconButton icon={X} label="Close" variant="fill" className="-mr-1" onPress={onClose} />
+        <Text variant="secondary" color="textSecondary" className="pt-0.5">
+          {describeTarget(target)}
+        </Text>
+        {aliases.length > 0 && (
+          <Text variant="secondary" color="textSecondary">
+            Also called {aliases.join(', ')}
+          </Text>
+        )}
       </View>
       {(walkMinutes !== null || stepFreeCount > 0) && (
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
@@ -72,7 +71,19 @@ export function BuildingDetails({ target, halls, position, onClose }: BuildingDe
           )}
         </View>
       )}
-      <Button label="Directions" icon={Footprints} onPress={() => router.push({ pathname: '/directions', params })} />
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Directions"
+          icon={Footprints}
+          className="flex-1"
+          onPress={() => router.push({ pathname: '/directions', params })}
+        />
+        {!hall && building && (
+          <View className="w-[52px] items-center justify-center rounded-button bg-fill">
+            <FavoriteButton kind="building" targetId={building.id} variant="fill" />
+          </View>
+        )}
+      </View>
       {buildingHalls.length > 0 && (
         <View className="-mb-1 flex-row flex-wrap gap-x-2">
           {buildingHalls.map(({ id, name }) => (

@@ -96,42 +96,44 @@ function BuildingMap({ content, buildingId, hallId }: TargetParameters & { conte
 
   return (
     <View className="flex-1 bg-background" onLayout={onLayout}>
-      <View className="flex-1" aria-hidden={isSearching} style={isSearching && { display: 'none' }}>
-        <CampusMap
-          {...{ baseMap, content, size, focus }}
-          insets={{ top: topHeight, bottom: bottomHeight }}
-          pin={target?.waypoint}
-          footprint={target?.building && footprints[target.building.id]}
-          userPosition={position}
-          buttons={<LocateButton campusBounds={campus.bounds} onLocate={focusPoint} />}
-          onPress={selectBuildingAt}
-          onPan={focus ? () => focusPoint(null) : undefined}
-        />
-        <TopOverlay onHeightChange={setTopHeight}>
-          <View className="flex-row items-center gap-2">
-            <FindBuildingButton onPress={() => setIsSearching(true)} />
-            <OfflineMapButton />
-          </View>
-          <OfflineNotice />
-          {!target && Boolean(buildingId ?? hallId) && (
-            <Notice icon={SearchX} tone="warning" action={{ label: 'Dismiss', onPress: clearSelection }}>
-              That building isn’t in the directory.
-            </Notice>
-          )}
-        </TopOverlay>
-        {target && (
-          <BottomSheet
-            summary={<BuildingDetails {...{ target, halls, position }} onClose={clearSelection} />}
-            containerHeight={size.height}
-            topInset={topHeight}
-            onClose={clearSelection}
-            onCollapsedHeightChange={setSheetHeight}
-          />
-        )}
-        <ToastOutlet bottomInset={bottomHeight} />
-      </View>
-      {isSearching && (
+      <CampusMap
+        {...{ baseMap, content, size, focus }}
+        isCovered={isSearching}
+        insets={{ top: topHeight, bottom: bottomHeight }}
+        pin={target?.waypoint}
+        footprint={target?.building && footprints[target.building.id]}
+        userPosition={position}
+        buttons={<LocateButton campusBounds={campus.bounds} onLocate={focusPoint} />}
+        onPress={selectBuildingAt}
+        onPan={focus ? () => focusPoint(null) : undefined}
+      />
+      {isSearching ? (
         <BuildingFinder buildings={buildings} onSelect={showSearchResult} onClose={() => setIsSearching(false)} />
+      ) : (
+        <>
+          <TopOverlay onHeightChange={setTopHeight}>
+            <View className="flex-row items-center gap-2">
+              <FindBuildingButton onPress={() => setIsSearching(true)} />
+              <OfflineMapButton />
+            </View>
+            <OfflineNotice />
+            {!target && Boolean(buildingId ?? hallId) && (
+              <Notice icon={SearchX} tone="warning" action={{ label: 'Dismiss', onPress: clearSelection }}>
+                That building isn’t in the directory.
+              </Notice>
+            )}
+          </TopOverlay>
+          {target && (
+            <BottomSheet
+              summary={<BuildingDetails {...{ target, halls, position }} onClose={clearSelection} />}
+              containerHeight={size.height}
+              topInset={topHeight}
+              onClose={clearSelection}
+              onCollapsedHeightChange={setSheetHeight}
+            />
+          )}
+          <ToastOutlet bottomInset={bottomHeight} />
+        </>
       )}
     </View>
   );

@@ -12,7 +12,7 @@ export function useLocationAccess(): () => Promise<boolean> {
   return async function ensureLocationAccess() {
     if (permission === 'granted' || (await requestPermission()) === 'granted') return true;
     showToast({
-      message: 'Location is off for Campus Helper.',
+      message: 'Location access is off.',
       action: { label: 'Settings', onPress: locationProvider.openSettings },
     });
     return false;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
+import { OfflineMapSwitch } from '../../components/offline-map-switch';
 import { RowCard } from '../../ui/card';
 import { NavigationBar, SectionLabel } from '../../ui/headers';
 import { ListRow } from '../../ui/list-row';
@@ -19,6 +20,8 @@ export function SettingsScreen() {
           <GoalCard />
           <SectionLabel title="Display" />
           <DisplayCard />
+          <SectionLabel title="Map" />
+          <OfflineMapSwitch />
           <SectionLabel title="Diary data" />
           <DiaryDataCard />
           <SectionLabel title="App" />

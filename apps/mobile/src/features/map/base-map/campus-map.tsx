@@ -23,6 +23,8 @@ interface CampusMapProps extends MapOverlays, Pick<MapViewProps, 'size' | 'inset
   focus: MapFocus | null;
   /** Floating buttons for the bottom right corner. */
   buttons?: ReactNode;
+  /** Hides the map from screen readers. It stays mounted, because a native map is slow to load again. */
+  isCovered: boolean;
 }
 
 function useCamera({ focus, content, size }: CampusMapProps, insets: MapInsets): MapCamera {
@@ -50,14 +52,16 @@ function StatusBarScrim() {
 
 /** The map behind a screen's controls, with its attribution, or "Map unavailable". */
 export function CampusMap(props: CampusMapProps) {
-  const { baseMap, content, buttons, insets } = props;
+  const { baseMap, content, buttons, insets, isCovered } = props;
   const { MapView } = useAdapters();
   const viewInsets = { top: insets.top, bottom: insets.bottom + ATTRIBUTION_HEIGHT };
   const camera = useCamera(props, viewInsets);
-  if (!MapView || !baseMap.isAvailable) return <MapUnavailable insets={insets} onRetry={baseMap.retry} />;
+  if (!MapView || !baseMap.isAvailable) {
+    return isCovered ? null : <MapUnavailable insets={insets} onRetry={baseMap.retry} />;
+  }
 
   return (
-    <>
+    <View aria-hidden={isCovered} className="absolute inset-0">
       <View accessible role="img" aria-label="Campus map" className="absolute inset-0 bg-fill">
         <MapErrorBoundary onError={baseMap.onError}>
           <MapView
@@ -80,8 +84,8 @@ export function CampusMap(props: CampusMapProps) {
         </View>
       )}
       <View className="absolute right-4 items-end gap-2.5" style={{ bottom: insets.bottom + 16 }}>
-        {buttons}
+        {!isCovered && buttons}
       </View>
-    </>
+    </View>
   );
 }

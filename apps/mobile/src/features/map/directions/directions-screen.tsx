@@ -23,9 +23,13 @@ import { EndpointCard } from './endpoint-card';
 import { EndpointPicker, PickOnMapPrompt } from './endpoint-picker';
 import { getPlanScene } from './plan-scene';
 import { RouteSummary } from './route-summary';
-import { TurnList } from './turn-list';
+import { TurnList, TurnListSkeleton } from './turn-list';
 import { useEndpointEditor } from './use-endpoint-editor';
 import { useRoutePlan } from './use-route-plan';
+
+function RecenterButton({ onPress }: { onPress: () => void }) {
+  return <IconButton icon={Navigation} label="Re-center" variant="floating" color="accent" onPress={onPress} />;
+}
 
 /** Planning and guidance share one map view, so that "Start" does not reload it. */
 function Directions({ content, destination }: { content: MapContent; destination: Waypoint }) {
@@ -47,8 +51,6 @@ function Directions({ content, destination }: { content: MapContent; destination
     [trip, waypoints, directions],
   );
   const isPickingOnMap = edit?.source === 'map';
-  const isListOpen = edit?.source === 'list';
-  const bottomHeight = isPickingOnMap ? safeArea.bottom : panelHeight;
 
   async function beginGuidance(): Promise<void> {
     if (route && request && (await ensureLocationAccess())) startTrip(route, request);
@@ -59,47 +61,23 @@ function Directions({ content, destination }: { content: MapContent; destination
     plan.refreshPosition();
   }
 
-  return (
-    <View className="flex-1 bg-background" onLayout={onLayout}>
-      <View className="flex-1" aria-hidden={isListOpen} style={isListOpen && { display: 'none' }}>
-        <CampusMap
-          {...{ baseMap, content, size }}
-          {...scene}
-          insets={{ top: topHeight, bottom: bottomHeight }}
-          buttons={
-            trip?.isFollowing === false && (
-              <IconButton
-                icon={Navigation}
-                label="Re-center"
-                variant="floating"
-                color="accent"
-                onPress={() => setIsFollowing(true)}
-              />
-            )
-          }
-          onPress={
-            isPickingOnMap ? (point: Coordinates) => applyEdit({ ...point, name: 'Point on the map' }) : undefined
-          }
-          onPan={trip?.isFollowing ? () => setIsFollowing(false) : undefined}
-        />
-        <TopOverlay onHeightChange={setTopHeight}>
-          {trip && <GuidanceBanner trip={trip} destinationName={waypoints.destination?.name} />}
-          {!trip && isPickingOnMap && <PickOnMapPrompt name={edit.name} onCancel={closeEditor} />}
-          {!trip && !isPickingOnMap && <EndpointCard plan={plan} onEdit={openEditor} />}
-        </TopOverlay>
-        {trip && <GuidancePanel trip={trip} onEnd={endGuidance} onHeightChange={setPanelHeight} />}
-        {!trip && !isPickingOnMap && (
-          <BottomSheet
-            summary={<RouteSummary plan={plan} onEdit={openEditor} onStart={() => void beginGuidance()} />}
-            details={route && <TurnList steps={route.steps} />}
-            containerHeight={size.height}
-            topInset={topHeight + 8}
-            onCollapsedHeightChange={setPanelHeight}
-          />
-        )}
-        <ToastOutlet bottomInset={bottomHeight} />
-      </View>
-      {isListOpen && (
+  function pickPoint({ lat, lon }: Coordinates): void {
+    applyEdit({ lat, lon, name: 'Point on the map' });
+  }
+
+  function renderControls() {
+    if (trip) {
+      return (
+        <>
+          <TopOverlay onHeightChange={setTopHeight}>
+            <GuidanceBanner trip={trip} destinationName={waypoints.destination?.name} />
+          </TopOverlay>
+          <GuidancePanel trip={trip} onEnd={endGuidance} onHeightChange={setPanelHeight} />
+        </>
+      );
+    }
+    if (edit?.source === 'list') {
+      return (
         <EndpointPicker
           name={edit.name}
           buildings={content.buildings}
@@ -108,7 +86,45 @@ function Directions({ content, destination }: { content: MapContent; destination
           onPickOnMap={baseMap.isAvailable ? () => openEditor(edit.name, 'map') : null}
           onClose={closeEditor}
         />
-      )}
+      );
+    }
+    if (edit) {
+      return (
+        <TopOverlay onHeightChange={setTopHeight}>
+          <PickOnMapPrompt name={edit.name} onCancel={closeEditor} />
+        </TopOverlay>
+      );
+    }
+    const isLoading = !directions && !plan.missingEndpoint;
+    return (
+      <>
+        <TopOverlay onHeightChange={setTopHeight}>
+          <EndpointCard plan={plan} onEdit={openEditor} />
+        </TopOverlay>
+        <BottomSheet
+          summary={<RouteSummary plan={plan} onEdit={openEditor} onStart={() => void beginGuidance()} />}
+          details={isLoading ? <TurnListSkeleton /> : route && <TurnList steps={route.steps} />}
+          containerHeight={size.height}
+          topInset={topHeight + 8}
+          onCollapsedHeightChange={setPanelHeight}
+        />
+        <ToastOutlet bottomInset={panelHeight} />
+      </>
+    );
+  }
+
+  return (
+    <View className="flex-1 bg-background" onLayout={onLayout}>
+      <CampusMap
+        {...{ baseMap, content, size }}
+        {...scene}
+        isCovered={edit?.source === 'list'}
+        insets={{ top: topHeight, bottom: isPickingOnMap ? safeArea.bottom : panelHeight }}
+        buttons={trip?.isFollowing === false && <RecenterButton onPress={() => setIsFollowing(true)} />}
+        onPress={isPickingOnMap ? pickPoint : undefined}
+        onPan={trip?.isFollowing ? () => setIsFollowing(false) : undefined}
+      />
+      {renderControls()}
     </View>
   );
 }

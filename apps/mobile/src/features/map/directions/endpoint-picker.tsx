@@ -35,7 +35,7 @@ export function EndpointPicker({ name, buildings, position, onSelect, onPickOnMa
     <>
       {isDenied && (
         <Notice icon={LocateOff} action={{ label: 'Settings', onPress: locationProvider.openSettings }}>
-          Location is off for Campus Helper.
+          Location access is off.
         </Notice>
       )}
       {position.kind === 'unavailable' && (
