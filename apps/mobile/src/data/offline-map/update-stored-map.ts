@@ -32,20 +32,20 @@ async function downloadTiles(update: MapUpdate): Promise<void> {
   const queue = listOfflineTiles(update.mapInfo);
   const tileCount = queue.length;
   let storedCount = 0;
+  const errors: unknown[] = [];
 
   async function drainQueue(): Promise<void> {
-    for (let tile = queue.shift(); tile; tile = queue.shift()) {
+    for (let tile = queue.shift(); tile && errors.length === 0; tile = queue.shift()) {
       await downloadTile(update, tile);
       update.onProgress(Math.floor((99 * ++storedCount) / tileCount));
     }
   }
 
-  try {
-    await Promise.all(Array.from({ length: PARALLEL_REQUEST_COUNT }, drainQueue));
-  } finally {
-    // After one request has failed, the others must not start further ones.
-    queue.length = 0;
-  }
+  // A failure is reported once every request has ended, so that none of them writes a tile afterward.
+  await Promise.all(
+    Array.from({ length: PARALLEL_REQUEST_COUNT }, () => drainQueue().catch((error: unknown) => errors.push(error))),
+  );
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Downloads `mapInfo`'s version unless it is stored. The previous version is deleted only after that has succeeded. */
