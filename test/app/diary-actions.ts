@@ -1,7 +1,7 @@
 import { act } from 'expo-router/testing-library';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { DiaryData } from '../../apps/mobile/src/data/diary/backup-file';
+import type { DiaryData } from '../../apps/mobile/src/data/diary/diary-data';
 import { readDiaryData } from '../../apps/mobile/src/data/diary/backup-repository';
 import { createUserDatabase } from '../../apps/mobile/src/database/user-database';
 import { createTestDiary } from '../support/test-diary';

@@ -1,4 +1,4 @@
-import type { DiaryData } from '../../apps/mobile/src/data/diary/backup-file';
+import type { DiaryData } from '../../apps/mobile/src/data/diary/diary-data';
 import { insertEntries } from '../../apps/mobile/src/data/diary/entry-repository';
 import { writeGoal } from '../../apps/mobile/src/data/diary/goal-repository';
 import { createUserDatabase, type UserDatabase } from '../../apps/mobile/src/database/user-database';

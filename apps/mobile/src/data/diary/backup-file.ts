@@ -1,19 +1,14 @@
 import { z } from 'zod';
 import type { PickedFile } from '../../adapters/file-sharing';
-import { MAX_SERVINGS, MIN_SERVINGS, SERVINGS_STEP, type DiaryEntry } from './entry';
+import type { DiaryData } from './diary-data';
+import { MAX_SERVINGS, MIN_SERVINGS, SERVINGS_STEP } from './entry';
 import { calorieGoalSchema, macronutrientGoalSchema } from './form-schemas';
-import type { DatedGoal } from './goal-repository';
 import { MEALS } from './meals';
 
 const BACKUP_FORMAT = 'campus-helper-diary';
 const BACKUP_VERSION = 1;
 
 export const MAX_BACKUP_SIZE_MB = 20;
-
-export interface DiaryData {
-  entries: DiaryEntry[];
-  goals: DatedGoal[];
-}
 
 export type BackupProblem =
   | { kind: 'too-large' | 'unreadable' | 'empty' | 'incomplete' | 'foreign' | 'newer-version' | 'invalid-content' }

@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { UserDatabase } from '../../database/user-database';
 import { diaryEntries, goals } from '../../database/user-schema';
-import type { DiaryData } from './backup-file';
+import type { DiaryData } from './diary-data';
 import type { DiaryEntry } from './entry';
 import { readEntries } from './entry-repository';
 import { readGoals } from './goal-repository';

@@ -1,4 +1,4 @@
-import type { DiaryData } from '../../data/diary/backup-file';
+import type { DiaryData } from '../../data/diary/diary-data';
 import type { DiaryEntry } from '../../data/diary/entry';
 import { findGoal } from '../../data/diary/goal-repository';
 import { sumNutrient, type Total } from '../../data/diary/totals';

@@ -1,4 +1,5 @@
-import { MAX_BACKUP_SIZE_MB, type BackupProblem, type DiaryData } from '../../data/diary/backup-file';
+import { MAX_BACKUP_SIZE_MB, type BackupProblem } from '../../data/diary/backup-file';
+import type { DiaryData } from '../../data/diary/diary-data';
 import { formatCount, formatInteger } from '../../format/numbers';
 
 function describeCause(problem: BackupProblem): string {

@@ -1,6 +1,7 @@
 import { useAdapters } from '../../adapters/adapters';
 import type { SharedFile } from '../../adapters/file-sharing';
-import { formatBackup, readBackupFile, type DiaryData } from '../../data/diary/backup-file';
+import { formatBackup, readBackupFile } from '../../data/diary/backup-file';
+import type { DiaryData } from '../../data/diary/diary-data';
 import { deleteDiaryData, mergeDiaryData, readDiaryData } from '../../data/diary/backup-repository';
 import { formatCsv } from '../../data/diary/csv-export';
 import { useDiaryMutation, useDiaryWrite } from '../../data/diary/use-diary';

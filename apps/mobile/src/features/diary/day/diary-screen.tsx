@@ -5,7 +5,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DateButton } from '../../../components/date-button';
-import type { DiaryData } from '../../../data/diary/backup-file';
+import type { DiaryData } from '../../../data/diary/diary-data';
 import { findGoal } from '../../../data/diary/goal-repository';
 import { MEALS, type Meal } from '../../../data/diary/meals';
 import { useDiaryPeriod } from '../../../data/diary/use-diary';

@@ -1,5 +1,5 @@
 import type { NutrientKey } from '@campus-helper/core/nutrition/nutrients';
-import type { DiaryData } from '../../../data/diary/backup-file';
+import type { DiaryData } from '../../../data/diary/diary-data';
 import { sumNutrient, type Total } from '../../../data/diary/totals';
 import { listCalorieDays, type CalorieDay } from '../calorie-days';
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { DiaryData } from '../../../data/diary/backup-file';
+import type { DiaryData } from '../../../data/diary/diary-data';
 import { findGoal } from '../../../data/diary/goal-repository';
 import { formatTotal } from '../../../data/diary/totals';
 import { useDiaryPeriod } from '../../../data/diary/use-diary';
