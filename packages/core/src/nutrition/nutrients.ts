@@ -10,3 +10,8 @@ export const MAX_PLAUSIBLE_CALORIES = 2000;
 export function hasImplausibleCalories({ calories }: Partial<Nutrients>): boolean {
   return calories != null && calories > MAX_PLAUSIBLE_CALORIES;
 }
+
+/** A missing or implausible calorie value would spoil the day's total, so the user sees it before it is logged. */
+export function needsReview(item: Partial<Nutrients>): boolean {
+  return item.calories == null || hasImplausibleCalories(item);
+}

@@ -30,6 +30,7 @@ describe('a refused file', () => {
     ['foreign', '{"version":1,"entries":[],"goals":[]}'],
     ['foreign', 'null'],
     ['newer-version', editBackup({ version: 2 })],
+    ['invalid-content', editBackup({ version: '1' })],
     ['invalid-content', editBackup({ entries: undefined })],
   ])('is reported as %s (case %#)', (kind, text) => {
     expect(parseBackup(text)).toEqual({ kind });

@@ -47,10 +47,14 @@ const goalSchema = z.object({
   fatG: macronutrientGoalSchema.nullable(),
 });
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
 
 // The records are validated one by one, so that a large invalid file stops at its first problem.
-const listsSchema = z.object({ entries: z.array(z.unknown()), goals: z.array(z.unknown()) });
+const bodySchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  entries: z.array(z.unknown()),
+  goals: z.array(z.unknown()),
+});
 
 /** The text is ASCII, so a backup survives an editor or a mail client that changes its encoding. */
 export function formatBackup(data: DiaryData): string {
@@ -76,12 +80,12 @@ function validateBackup(json: unknown): BackupReadResult {
   const header = headerSchema.safeParse(json).data;
   if (!header) return { kind: 'foreign' };
   if (header.version > BACKUP_VERSION) return { kind: 'newer-version' };
-  const lists = listsSchema.safeParse(json).data;
-  if (!lists) return { kind: 'invalid-content' };
+  const body = bodySchema.safeParse(json).data;
+  if (!body) return { kind: 'invalid-content' };
 
-  const entries = parseRecords(lists.entries, entrySchema, (entry) => entry.id);
+  const entries = parseRecords(body.entries, entrySchema, (entry) => entry.id);
   if (typeof entries === 'number') return { kind: 'invalid-record', list: 'entries', index: entries };
-  const goals = parseRecords(lists.goals, goalSchema, (goal) => goal.startDate);
+  const goals = parseRecords(body.goals, goalSchema, (goal) => goal.startDate);
   if (typeof goals === 'number') return { kind: 'invalid-record', list: 'goals', index: goals };
   return { kind: 'valid', data: { entries, goals } };
 }

@@ -10,7 +10,7 @@ export function formatSource({ itemId, hallName }: FoodSnapshot): string {
 }
 
 export function formatCalorieTotal(entries: DiaryEntry[]): string {
-  return `${formatTotal(sumNutrient(entries, 'calories'))} kcal`;
+  return `${formatTotal(sumNutrient(entries, 'calories'))}\u00A0kcal`;
 }
 
 /** For screen readers, which do not all pronounce "≥". */

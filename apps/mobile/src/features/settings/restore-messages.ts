@@ -17,7 +17,7 @@ function describeCause(problem: BackupProblem): string {
     case 'newer-version':
       return 'That backup is from a newer version of Campus Helper. Update the app to restore it.';
     case 'invalid-content':
-      return 'That backup is missing its entries or goals.';
+      return 'That backup’s version, entries or goals are missing or damaged.';
     case 'invalid-record':
       return `${problem.list === 'entries' ? 'Entry' : 'Goal'} ${formatInteger(problem.index + 1)} in that backup is damaged.`;
   }

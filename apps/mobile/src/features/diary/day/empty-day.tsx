@@ -20,15 +20,6 @@ interface EmptyDayProps {
 export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProps) {
   return (
     <>
-      <View className="-mb-14 grow">
-        <EmptyState
-          icon={Salad}
-          title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
-          message="Pick something from a menu and it shows up here with your totals."
-          action={{ label: 'Browse dining', onPress: () => router.dismissTo('/') }}
-          secondaryAction={{ label: 'Add custom food', onPress: onAddCustomFood }}
-        />
-      </View>
       <View className="flex-row flex-wrap gap-2">
         {MEALS.map((meal) => (
           <Touchable
@@ -45,7 +36,16 @@ export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProp
           </Touchable>
         ))}
       </View>
-      <Card className="-mb-14">
+
+      <EmptyState
+        icon={Salad}
+        title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
+        message="Pick something from a menu and it shows up here with your totals."
+        action={{ label: 'Browse dining', onPress: () => router.dismissTo('/') }}
+        secondaryAction={{ label: 'Add custom food', onPress: onAddCustomFood }}
+      />
+
+      <Card>
         <ListRow icon={ChartColumn} title="Trends" onPress={() => router.navigate('/trends')} />
       </Card>
     </>

@@ -9,12 +9,13 @@ import { customFoodFormSchema, formatFieldAmount } from '../../../data/diary/for
 import { MACRONUTRIENTS } from '../../../data/diary/macronutrients';
 import { isSameChoice, type PortionChoice } from '../../../data/diary/portion-choice';
 import { Button } from '../../../ui/button';
-import { NavigationBar, SectionLabel } from '../../../ui/headers';
+import { NavigationBar } from '../../../ui/headers';
 import { Screen, ScrollBody } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
 import { MINOR_NUTRIENTS } from '../entry-text';
 
 const FIELD_NAMES = customFoodFormSchema.keyof().options;
-const OPTIONAL_FIELD_ROWS = [MACRONUTRIENTS.map(({ key, label }) => ({ key, label, unit: 'g' })), MINOR_NUTRIENTS];
+const OPTIONAL_FIELDS = [...MACRONUTRIENTS.map(({ key, label }) => ({ key, label, unit: 'g' })), ...MINOR_NUTRIENTS];
 
 function formatFoodFields(food: Partial<FoodSnapshot>) {
   return {
@@ -70,20 +71,18 @@ export function CustomFoodForm(props: CustomFoodFormProps) {
         <View className="pt-1">
           <EntryControls choice={choice} onChange={setChoice} />
         </View>
-        <View className="-mx-1 -mb-3 -mt-1">
-          <SectionLabel title="Optional, per serving" color="text" />
+        <Text role="heading" weight="semibold" className="pt-3">
+          Optional, per serving
+        </Text>
+        <View className="flex-row flex-wrap gap-3">
+          {OPTIONAL_FIELDS.map(({ key, label, unit }) => (
+            <form.AppField key={key} name={key}>
+              {(field) => (
+                <field.AmountField label={label} unit={unit} className="grow basis-2/5" {...getFocusProps(key)} />
+              )}
+            </form.AppField>
+          ))}
         </View>
-        {OPTIONAL_FIELD_ROWS.map((row, rowIndex) => (
-          <View key={rowIndex} className="flex-row flex-wrap gap-2">
-            {row.map(({ key, label, unit }) => (
-              <form.AppField key={key} name={key}>
-                {(field) => (
-                  <field.AmountField label={label} unit={unit} className="grow basis-28" {...getFocusProps(key)} />
-                )}
-              </form.AppField>
-            ))}
-          </View>
-        ))}
       </ScrollBody>
     </Screen>
   );

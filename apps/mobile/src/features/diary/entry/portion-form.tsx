@@ -1,4 +1,6 @@
 import type { NutrientKey } from '@campus-helper/core/nutrition/nutrients';
+import { router } from 'expo-router';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryControls } from '../../../components/entry-controls';
@@ -10,6 +12,7 @@ import { formatCount } from '../../../format/numbers';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { NavigationBar } from '../../../ui/headers';
+import { ListRow } from '../../../ui/list-row';
 import { Screen, ScrollBody } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { formatMinorNutrients, formatSource } from '../entry-text';
@@ -76,6 +79,13 @@ export function PortionForm({ entry, initialChoice, onSave, renderTrailing }: Po
           </Text>
         </View>
         <EntryNutrition entry={{ ...entry, ...choice }} />
+        <Card>
+          <ListRow
+            icon={Utensils}
+            title="Allergens and details"
+            onPress={() => router.navigate({ pathname: '/items/[itemId]', params: { itemId: entry.itemId } })}
+          />
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
+import { needsReview } from '@campus-helper/core/nutrition/nutrients';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
@@ -9,7 +9,6 @@ import { useContentSection } from '../../../data/content/use-content';
 import { createItemSnapshot, getFoodKey, type DiaryEntry, type FoodSnapshot } from '../../../data/diary/entry';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
 import { formatDecimal, formatInteger } from '../../../format/numbers';
-import { Badge } from '../../../ui/badge';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
@@ -27,6 +26,19 @@ function formatDetails(snapshot: FoodSnapshot): string {
   return [formatSource(snapshot), caloriesText, snapshot.servingText].filter(Boolean).join(' · ');
 }
 
+function ServingsBadge({ servings }: { servings: number }) {
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute -right-1 -top-0.5 min-w-5 rounded-full bg-accent px-1 py-0.5"
+    >
+      <Text variant="caption" weight="bold" color="onAccent" isScaleLimited className="text-center">
+        {formatDecimal(servings)}
+      </Text>
+    </View>
+  );
+}
+
 interface PickerFoodRowProps extends Pick<PortionChoice, 'date' | 'meal'> {
   food: PickerFood;
   /** What the meal contains so far. */
@@ -37,7 +49,6 @@ interface PickerFoodRowProps extends Pick<PortionChoice, 'date' | 'meal'> {
 export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mealEntries }: PickerFoodRowProps) {
   const { logFood } = useLogFood();
   const snapshot = useFoodSnapshot(food);
-  const needsReview = food.kind === 'item' && (snapshot.calories === null || hasImplausibleCalories(snapshot));
   const loggedServings = mealEntries
     .filter((entry) => getFoodKey(entry) === getFoodKey(snapshot))
     .reduce((sum, entry) => sum + entry.servings, 0);
@@ -51,25 +62,25 @@ export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mea
   }
 
   return (
-    <View className="flex-row items-center pr-2">
-      <Touchable role="button" className="flex-1 flex-row items-center gap-2 py-2.5 pl-4 pr-1" onPress={openFood}>
-        <View className="flex-1">
-          <Text weight="medium">{snapshot.name}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {formatDetails(snapshot)}
-          </Text>
-          {snapshot.itemId !== null && <AllergenFlag item={food.kind === 'item' ? food.item : {}} />}
-        </View>
-        <View className="min-w-9 items-end">
-          {loggedServings > 0 && <Badge label={`${formatDecimal(loggedServings)}×`} tone="success" />}
-        </View>
+    <View className="flex-row items-center pr-2.5">
+      <Touchable role="button" className="flex-1 py-2.5 pl-4 pr-2" onPress={openFood}>
+        <Text weight="medium">{snapshot.name}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {formatDetails(snapshot)}
+        </Text>
+        {snapshot.itemId !== null && <AllergenFlag item={food.kind === 'item' ? food.item : {}} />}
       </Touchable>
-      <IconButton
-        icon={Plus}
-        label={snapshot.hallName ? `Log ${snapshot.name} from ${snapshot.hallName}` : `Log ${snapshot.name}`}
-        variant="accent"
-        onPress={needsReview ? openFood : () => void logFood(snapshot, { date, meal })}
-      />
+      <View>
+        <IconButton
+          icon={Plus}
+          label={snapshot.hallName ? `Log ${snapshot.name} from ${snapshot.hallName}` : `Log ${snapshot.name}`}
+          variant="accent"
+          onPress={
+            food.kind === 'item' && needsReview(food.item) ? openFood : () => void logFood(snapshot, { date, meal })
+          }
+        />
+        {loggedServings > 0 && <ServingsBadge servings={loggedServings} />}
+      </View>
     </View>
   );
 });

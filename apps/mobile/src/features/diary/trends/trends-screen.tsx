@@ -57,7 +57,7 @@ function TrendList({ data, dayCount, today }: { data: DiaryData; dayCount: numbe
         <EmptyState
           icon={ChartColumn}
           title="No days to show yet"
-          message={`Nothing is logged in the last ${dayCount} days.`}
+          message={`Entries from the last ${dayCount} days show up here, with your averages.`}
           action={{ label: 'Back to diary', onPress: () => router.dismissTo('/diary') }}
         />
       </ScrollBody>

@@ -1,5 +1,6 @@
 import type { MenuItem } from '@campus-helper/core/content/schema';
 import type { OpenStatus } from '@campus-helper/core/hours/open-status';
+import { needsReview } from '@campus-helper/core/nutrition/nutrients';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
@@ -15,7 +16,7 @@ import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { STATUS_LABELS } from '../hours/hours-text';
 import { FavoriteName } from './favorite-name';
-import { formatFoodSummary, needsReview } from './food-text';
+import { formatFoodSummary } from './food-text';
 
 interface FoodRowProps extends CardPosition {
   item: MenuItem;

@@ -6,11 +6,6 @@ export function hasNutrition(item: MenuItem): boolean {
   return NUTRIENT_KEYS.some((key) => item[key] != null);
 }
 
-/** A missing or implausible calorie value would spoil the day's total, so the user sees it before it is logged. */
-export function needsReview(item: MenuItem): boolean {
-  return item.calories == null || hasImplausibleCalories(item);
-}
-
 export function formatPrice(price: number): string {
   return `$${price.toFixed(2)}`;
 }

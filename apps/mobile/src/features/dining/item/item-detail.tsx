@@ -1,5 +1,5 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
-import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
+import { hasImplausibleCalories, needsReview } from '@campus-helper/core/nutrition/nutrients';
 import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,7 +17,7 @@ import { navigateBack, NavigationBar } from '../../../ui/headers';
 import { Notice } from '../../../ui/notice';
 import { Screen, ScrollBody } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { formatPrice, joinDetails, needsReview } from '../food/food-text';
+import { formatPrice, joinDetails } from '../food/food-text';
 import type { HallState } from '../hours/hall-state';
 import { AllergenNotice, DietTags } from './diet-facts';
 import { ItemAvailability } from './item-availability';
