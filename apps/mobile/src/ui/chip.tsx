@@ -21,7 +21,7 @@ export function Chip({ role, label, icon, isSelected = false, onPress, ...props 
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1"
       onPress={() => {
         playHaptic('select');
         onPress();

@@ -23,10 +23,9 @@ function splitWords(text: string): string[] {
   return plainText.split(SEPARATOR_PATTERN).filter((word) => word !== '');
 }
 
-/** "Stir-fry" is indexed as "stir", "fry" and "stirfry". */
-function splitName(name: string): string[] {
-  const compoundWords = name.match(COMPOUND_WORD_PATTERN) ?? [];
-  return [...splitWords(name), ...compoundWords.map((compoundWord) => splitWords(compoundWord).join(''))];
+/** Returns "stirfry" for "Stir-fry Tofu", so that either spelling finds it. */
+function listJoinedCompounds(name: string): string[] {
+  return (name.match(COMPOUND_WORD_PATTERN) ?? []).map((compoundWord) => splitWords(compoundWord).join(''));
 }
 
 /** "and" is optional, because names also write it as "&" or "n". */
@@ -58,15 +57,20 @@ export async function buildTextIndex<Item>(
 ): Promise<TextIndex<Item>> {
   const itemsByName = groupItemsByName(items, getNames);
   const namesByPlainName = new Map<string, string[]>();
+
+  // Recording the plain name here spreads that work over the same short tasks as the indexing.
+  function tokenizeName(name: string): string[] {
+    const words = splitWords(name);
+    const plainName = words.join('');
+    namesByPlainName.set(plainName, [...(namesByPlainName.get(plainName) ?? []), name]);
+    return [...words, ...listJoinedCompounds(name)];
+  }
+
   const nameIndex = new MiniSearch<string>({
     idField: 'name',
     fields: ['name'],
     extractField: (name) => name,
-    tokenize: (name) => {
-      const plainName = splitWords(name).join('');
-      namesByPlainName.set(plainName, [...(namesByPlainName.get(plainName) ?? []), name]);
-      return splitName(name);
-    },
+    tokenize: tokenizeName,
     searchOptions: { tokenize: splitQuery, prefix: true, combineWith: 'AND' },
   });
   await nameIndex.addAllAsync([...itemsByName.keys()], { chunkSize: CHUNK_SIZE });

@@ -228,6 +228,17 @@ describe('the plus on a menu row', () => {
 
     expect(screen.getByRole('button', { name: /^Copy as custom food/ })).toBeOnTheScreen();
   });
+
+  test('returns to the menu after a corrected copy is logged', async () => {
+    await openHall({ menuItems: [buildMenuItem({ calories: 4500 })] });
+    await pressButton('Log Chicken Wrap');
+    await pressButton('Copy as custom food');
+
+    await enterText('Calories per serving', '450');
+    await pressButton('Add to diary');
+
+    expect(screen).toHavePathname(HALL_URL);
+  });
 });
 
 describe('item detail', () => {
@@ -283,7 +294,8 @@ describe('item detail', () => {
   });
 
   test('leads to the item’s hall, with Dining behind it', async () => {
-    await openItem();
+    await openHall();
+    await pressButton(/^Chicken Wrap/);
 
     await pressButton(/^Always on the menu/);
     expect(screen).toHavePathname(HALL_URL);

@@ -26,8 +26,13 @@ export const HallSummary = memo(function HallSummary({ hallState }: { hallState:
           <Text variant="largeTitle" role="heading" className="shrink">
             {hall.name}
           </Text>
-          <View className="max-w-full py-1">
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-2 py-1">
             <StatusBadge status={status} />
+            {nextOpening ? (
+              <Text variant="secondary" weight="medium" className="shrink">
+                {nextOpening}
+              </Text>
+            ) : null}
           </View>
         </View>
         <Text variant="secondary" color="textSecondary">
@@ -37,11 +42,6 @@ export const HallSummary = memo(function HallSummary({ hallState }: { hallState:
             walkMinutes !== null && `${formatWalkEstimate(walkMinutes)} on foot`,
           ])}
         </Text>
-        {nextOpening ? (
-          <Text variant="secondary" weight="semibold" className="pt-0.5">
-            {nextOpening}
-          </Text>
-        ) : null}
       </View>
       {closesBeforeArrival(status, walkMinutes) && (
         <Notice icon={ClockAlert} tone="warning">

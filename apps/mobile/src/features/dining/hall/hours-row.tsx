@@ -51,7 +51,7 @@ function WeekdayHours({ hallState: { rules, status }, date }: { hallState: HallS
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
       </Touchable>
       {isExpanded && (
-        <View className="rounded-field bg-background px-3 py-1.5">
+        <View className="mb-1.5 rounded-field bg-background px-3 py-1.5">
           {labelHours.map((hours) => (
             <View key={hours.label} accessible className="py-1.5">
               <ValueLine variant="secondary" label={hours.label ?? 'Main hours'} values={formatLabelHours(hours)} />

@@ -58,12 +58,12 @@ function groupByCategory(items: MenuItem[]): FoodSection[] {
 }
 
 export function listMenuSections(items: MenuItem[], filter: DietFilter, sortOrder: SortOrder): FilteredSections {
-  const { matches, unlistedItems, hiddenCount } = filterItems(sortItems(items, sortOrder), filter);
+  const { matches, unlistedItems, hiddenCount } = filterItems(items, filter);
   const sections =
     sortOrder === 'category'
       ? groupByCategory(matches)
-      : [{ key: 'sorted', title: SORT_ORDER_LABELS[sortOrder], items: matches }];
-  return { sections: [...sections, createUnlistedSection(unlistedItems)], hiddenCount };
+      : [{ key: 'sorted', title: SORT_ORDER_LABELS[sortOrder], items: sortItems(matches, sortOrder) }];
+  return { sections: [...sections, createUnlistedSection(sortItems(unlistedItems, sortOrder))], hiddenCount };
 }
 
 /** Splits a hall's search results by whether they are on `dayMenu`, whose `dayName` is "today" or "Friday". */

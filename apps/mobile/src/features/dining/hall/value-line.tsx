@@ -9,7 +9,7 @@ interface ValueLineProps extends Pick<TextProps, 'variant' | 'weight'> {
 /** A label on the left and its values on the right, which move below it when they do not fit. */
 export function ValueLine({ label, values, ...textProps }: ValueLineProps) {
   return (
-    <View className="shrink grow flex-row flex-wrap justify-between gap-x-3">
+    <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
       <Text className="shrink" {...textProps}>
         {label}
       </Text>

@@ -4,6 +4,8 @@ import { MINUTES_PER_DAY, type Period } from '@campus-helper/core/hours/periods'
 import { countDaysBetween } from '@campus-helper/core/time/iso-date';
 import { formatDate, formatMinuteOfDay } from '../../../format/dates';
 
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
+
 export const STATUS_LABELS: Record<OpenStatus['kind'], string> = {
   open: 'Open',
   closed: 'Closed',
@@ -20,9 +22,12 @@ export function getStatusTone(status: OpenStatus): 'success' | 'warning' | 'neut
   return status.minutesUntilClose === null ? 'success' : 'warning';
 }
 
+/** Returns "7 AM – 9 PM", or "5 – 8 PM" within one half of the day. */
 export function formatPeriod({ opensMinute, closesMinute }: Period): string {
   if (opensMinute === 0 && closesMinute === MINUTES_PER_DAY) return '24 hours';
-  return `${formatMinuteOfDay(opensMinute)} – ${formatMinuteOfDay(closesMinute)}`;
+  const isSameHalfDay = Math.floor(opensMinute / HALF_DAY_MINUTES) === Math.floor(closesMinute / HALF_DAY_MINUTES);
+  const opens = formatMinuteOfDay(opensMinute);
+  return `${isSameHalfDay ? opens.replace(/ [AP]M$/, '') : opens} – ${formatMinuteOfDay(closesMinute)}`;
 }
 
 /** Returns one line per period, or the one line that says why there is none. */

@@ -41,8 +41,9 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
     if (await logMenuItem(item, choice)) navigateBack();
   }
 
+  // The form replaces this screen, so that saving does not return to a second "Add to diary" for the same food.
   function copyAsCustomFood(): void {
-    router.navigate({
+    router.replace({
       pathname: '/custom-food',
       params: { copyItemId: item.id, date: choice.date, meal: choice.meal },
     });

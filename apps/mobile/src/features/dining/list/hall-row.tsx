@@ -55,7 +55,7 @@ export const HallRow = memo(function HallRow({ hallState, venueName, walkMinutes
         className="gap-1 px-4 py-3"
         onPress={() => router.navigate({ pathname: '/halls/[hallId]', params: { hallId: hall.id } })}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <FavoriteName name={hall.name} isFavorite={isFavorite} weight="semibold" />
           <StatusBadge status={status} />
         </View>

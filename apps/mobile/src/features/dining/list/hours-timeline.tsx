@@ -1,3 +1,4 @@
+import type { Period } from '@campus-helper/core/hours/periods';
 import { View, type DimensionValue } from 'react-native';
 import { getServiceMinute, type HallState } from '../hours/hall-state';
 import { getStatusTone } from '../hours/hours-text';
@@ -19,6 +20,12 @@ function formatPercent(percent: number): DimensionValue {
   return `${percent}%`;
 }
 
+function listBarPeriods({ status, dayHours }: HallState): Period[] {
+  const isAlwaysOpen = status.kind === 'open' && status.closingTime === null;
+  if (isAlwaysOpen) return [{ opensMinute: AXIS_START_MINUTE, closesMinute: AXIS_END_MINUTE }];
+  return dayHours.kind === 'open' ? dayHours.periods : [];
+}
+
 function NowMarker({ serviceDate }: { serviceDate: string }) {
   const percent = useCampusClockValue((clock) => getAxisPercent(getServiceMinute(serviceDate, clock)));
   return (
@@ -30,12 +37,12 @@ function NowMarker({ serviceDate }: { serviceDate: string }) {
 }
 
 /** Draws the day's periods and the current time. It is decoration: the row's text says the same. */
-export function HoursTimeline({ hallState: { status, dayHours } }: { hallState: HallState }) {
-  const periods = dayHours.kind === 'open' ? dayHours.periods : [];
+export function HoursTimeline({ hallState }: { hallState: HallState }) {
+  const { status } = hallState;
   return (
     <View aria-hidden className="h-2.5 min-w-24 flex-1 justify-center">
       <View className="h-1 rounded-full bg-fill" />
-      {periods.map(({ opensMinute, closesMinute }) => (
+      {listBarPeriods(hallState).map(({ opensMinute, closesMinute }) => (
         <View
           key={opensMinute}
           className={`absolute h-1 rounded-full opacity-60 ${BAR_CLASSES[getStatusTone(status)]}`}
