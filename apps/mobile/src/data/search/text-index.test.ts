@@ -29,11 +29,24 @@ test.each([
   ['chikcen wrap', 'Chicken Wrap'],
   ['gril chick', 'Grilled Chicken Sandwich'],
   ['mac and cheese', 'Mac & Cheese'],
+  ['mac n cheese', 'Mac & Cheese'],
   ['stirfry', 'Stir-fry Tofu'],
   ['stir fry', 'Stir-fry Tofu'],
   ['2% milk', '2% Milk'],
 ])('%s finds only %s', async (query, expectedName) => {
   expect(await findNames(query)).toEqual([expectedName]);
+});
+
+test('finds the singular of a plural, but no longer word', async () => {
+  const index = await buildTextIndex(['Sweet Peas', 'Pea Soup', 'Peach Pie'], (name) => [name]);
+
+  expect(index.findMatches('peas').sort()).toEqual(['Pea Soup', 'Sweet Peas']);
+});
+
+test('finds no misspelling when typos are not allowed', async () => {
+  const index = await buildTextIndex(NAMES, (name) => [name]);
+
+  expect(index.findMatches('chiken', { allowsTypos: false })).toEqual([]);
 });
 
 test('assumes no typo when the query has a match as it is', async () => {

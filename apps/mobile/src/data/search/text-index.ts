@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 
 /** The number of names that are indexed between two yields to the event loop. */
 const CHUNK_SIZE = 100;
@@ -28,9 +28,16 @@ function listJoinedCompounds(name: string): string[] {
   return (name.match(COMPOUND_WORD_PATTERN) ?? []).map((compoundWord) => splitWords(compoundWord).join(''));
 }
 
-/** "and" is optional, because names also write it as "&" or "n". */
-function splitQuery(query: string): string[] {
-  return splitWords(query).filter((word, index) => index === 0 || word !== 'and');
+/** A plural also finds its singular, but not the longer words that start with it: "peas" does not find "peach". */
+function createWordQuery(word: string): Query {
+  if (word.length < 4 || !word.endsWith('s')) return word;
+  return { combineWith: 'OR', queries: [word, { queries: [word.slice(0, -1)], prefix: false, fuzzy: false }] };
+}
+
+/** "and" is optional, because names and users also write it as "&" or "n". */
+function createQuery(text: string): Query {
+  const words = splitWords(text).filter((word, index) => index === 0 || (word !== 'and' && word !== 'n'));
+  return { combineWith: 'AND', queries: words.map(createWordQuery) };
 }
 
 function getMaxEditDistance(word: string): number {
@@ -71,13 +78,15 @@ export async function buildTextIndex<Item>(
     fields: ['name'],
     extractField: (name) => name,
     tokenize: tokenizeName,
-    searchOptions: { tokenize: splitQuery, prefix: true, combineWith: 'AND' },
+    searchOptions: { tokenize: (word) => [word], prefix: true },
   });
   await nameIndex.addAllAsync([...itemsByName.keys()], { chunkSize: CHUNK_SIZE });
 
   function findNames(query: string, editDistances: number[]): string[] {
     for (const editDistance of editDistances) {
-      const results = nameIndex.search(query, { fuzzy: (word) => Math.min(editDistance, getMaxEditDistance(word)) });
+      const results = nameIndex.search(createQuery(query), {
+        fuzzy: (word) => Math.min(editDistance, getMaxEditDistance(word)),
+      });
       if (results.length > 0) return results.map((result) => String(result.id));
     }
     return [];

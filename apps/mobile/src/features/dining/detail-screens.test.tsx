@@ -52,7 +52,7 @@ describe('hall facts', () => {
   test('expands to the hours of every weekday', async () => {
     await openHall();
 
-    await pressButton('Hours today, 7 AM – 9 PM');
+    await pressButton('Hours, Today, 7 AM – 9 PM');
 
     expect(screen.getAllByText(/^(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day$/)).toHaveLength(7);
   });
@@ -60,7 +60,7 @@ describe('hall facts', () => {
   test('shows each venue’s hours', async () => {
     await openHall({ hoursRules: [...buildDailyRules(), buildHoursRule({ label: 'Noodle Bar', opens: '11:00' })] });
 
-    await pressButton(/^Hours today/);
+    await pressButton(/^Hours/);
 
     expect(screen.getByText('Noodle Bar')).toBeOnTheScreen();
     expect(screen.getByText('11 AM – 9 PM')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('menu', () => {
 
     await openHall({ ...MENU_CONTENT, hoursRules }, '2026-12-02T00:30');
 
-    expect(screen.getByRole('button', { name: 'Hours Tuesday, 6 PM – 2 AM' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Hours, Tuesday, 6 PM – 2 AM' })).toBeOnTheScreen();
     expect(listFoodNames()).toEqual(['Tacos']);
   });
 

@@ -189,6 +189,15 @@ describe('search', () => {
     expect(screen.queryByText("Deet's Place")).not.toBeOnTheScreen();
   });
 
+  test('Android’s back button clears the search', async () => {
+    const phone = await launchApp();
+    await enterText(SEARCH_LABEL, 'wrap');
+
+    await phone.pressBackButton();
+
+    expect(getCommonsRow()).toBeOnTheScreen();
+  });
+
   test('names the hall of an item and whether it is open', async () => {
     await launchApp({ content: TWO_HALLS });
 

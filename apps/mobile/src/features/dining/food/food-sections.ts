@@ -49,11 +49,3 @@ export function flattenSections(sections: FoodSection[]): (HeadingListRow | Food
   }
   return rows;
 }
-
-export function getRowKey(row: { key: string }): string {
-  return row.key;
-}
-
-export function getRowType(row: { type: string }): string {
-  return row.type;
-}

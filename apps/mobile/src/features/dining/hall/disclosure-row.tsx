@@ -8,25 +8,30 @@ import { ValueLine } from './value-line';
 
 interface DisclosureRowProps extends PropsWithChildren {
   icon: LucideIcon;
-  name: string;
-  label: string;
-  values: string[];
+  title: string;
+  /** Replaces the title while the row is collapsed: "Today" for "Hours". */
+  summaryLabel?: string;
+  summaryValues: string[];
 }
 
-/** A one-line summary that expands to its children. `name` is what a screen reader calls it. */
-export function DisclosureRow({ icon, name, label, values, children }: DisclosureRowProps) {
+/** A one-line summary that expands to its children. */
+export function DisclosureRow({ icon, title, summaryLabel, summaryValues, children }: DisclosureRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
       <Touchable
         role="button"
-        aria-label={[name, ...values].join(', ')}
+        aria-label={[title, summaryLabel, ...summaryValues].filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         className="min-h-12 flex-row items-center gap-3 px-4 py-3"
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Icon icon={icon} color="textSecondary" size={18} />
-        <ValueLine label={label} values={values} />
+        {isExpanded ? (
+          <ValueLine label={title} values={[]} />
+        ) : (
+          <ValueLine label={summaryLabel ?? title} values={summaryValues} />
+        )}
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
       </Touchable>
       {isExpanded && <View className="px-4 pb-3">{children}</View>}

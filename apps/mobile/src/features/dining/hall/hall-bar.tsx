@@ -1,8 +1,6 @@
 import type { Hall } from '@campus-helper/core/content/schema';
-import { useFocusEffect } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { FavoriteButton } from '../../../components/favorite-button';
 import { Button } from '../../../ui/button';
 import { NavigationBar } from '../../../ui/headers';
@@ -43,22 +41,19 @@ interface HallSearchBarProps {
   onQueryChange: (query: string | null) => void;
 }
 
-/** Replaces the navigation bar, where the keyboard cannot cover it. Android's back button closes it. */
+/** Replaces the navigation bar, where the keyboard cannot cover it. */
 export function HallSearchBar({ hall, onQueryChange }: HallSearchBarProps) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onQueryChange(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onQueryChange]),
-  );
-
+  const closeSearch = () => onQueryChange(null);
   return (
     <View className="flex-row items-center py-2 pl-4">
-      <QueryField autoFocus className="flex-1" placeholder={`Search ${hall.name}`} onQueryChange={onQueryChange} />
-      <Button label="Cancel" variant="plain" onPress={() => onQueryChange(null)} />
+      <QueryField
+        autoFocus
+        className="flex-1"
+        placeholder={`Search ${hall.name}`}
+        onQueryChange={onQueryChange}
+        onCancel={closeSearch}
+      />
+      <Button label="Cancel" variant="plain" onPress={closeSearch} />
     </View>
   );
 }

@@ -1,18 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { HallFood } from '../../../data/content/content-repository';
 import { EmptyState } from '../../../ui/empty-state';
-import { Screen, useScrollProps } from '../../../ui/screen';
-import { usePullToRefresh } from '../../../ui/use-pull-to-refresh';
+import { Screen } from '../../../ui/screen';
 import { DietFilterSheet } from '../food/diet-filter-sheet';
 import { DietFilterSummary } from '../food/diet-filter-summary';
 import { FoodRow } from '../food/food-row';
-import { getRowKey, getRowType, type FoodListRow, type HeadingListRow } from '../food/food-sections';
+import type { FoodListRow, HeadingListRow } from '../food/food-sections';
 import { AllHiddenState, NoResultsState } from '../food/no-food-states';
+import { RowList } from '../food/row-list';
 import type { HallState } from '../hours/hall-state';
-import { useRefreshHours } from '../hours/use-refresh-hours';
 import { HallBar, HallSearchBar } from './hall-bar';
 import { HallSummary } from './hall-summary';
 import { MenuControls } from './menu-controls';
@@ -37,18 +36,16 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
   const [jumpOriginKey, setJumpOriginKey] = useState<string | null>(null);
   const selection = useMenuSelection(hallState, food.menus);
   const { rows, hiddenCount } = useMenuRows({ food, selection, today, query });
-  const refreshControl = usePullToRefresh(useRefreshHours());
-  const scrollProps = useScrollProps();
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const isSearching = query !== null;
   const hasItems = food.items.length > 0;
   const headings = rows.filter((row) => row.type === 'heading');
   const openFilter = () => setIsFilterOpen(true);
 
-  const changeQuery = useCallback((newQuery: string | null) => {
+  function changeQuery(newQuery: string | null): void {
     setQuery(newQuery);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, []);
+  }
 
   function scrollToRow(key: string): void {
     void listRef.current?.scrollToIndex({ index: rows.findIndex((row) => row.key === key), animated: false });
@@ -83,18 +80,13 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
       ) : (
         <HallBar hall={hall} isTitleVisible={isScrolled} onSearch={hasItems ? () => changeQuery('') : undefined} />
       )}
-      <FlashList
+      <RowList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
-        {...scrollProps}
       />
       {isFilterOpen && <DietFilterSheet onClose={() => setIsFilterOpen(false)} />}
       {jumpOriginKey !== null && (

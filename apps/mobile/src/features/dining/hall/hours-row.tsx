@@ -9,7 +9,7 @@ import { formatDate } from '../../../format/dates';
 import { Icon } from '../../../ui/icon';
 import { Touchable } from '../../../ui/touchable';
 import type { HallState } from '../hours/hall-state';
-import { formatDayHours, formatDayName, formatInlineDayName, formatPeriod } from '../hours/hours-text';
+import { formatDayHours, formatDayName, formatPeriod } from '../hours/hours-text';
 import { DisclosureRow } from './disclosure-row';
 import { ValueLine } from './value-line';
 
@@ -68,9 +68,9 @@ export function HoursRow({ hallState }: { hallState: HallState }) {
   return (
     <DisclosureRow
       icon={Clock}
-      name={`Hours ${formatInlineDayName(status.serviceDate, today)}`}
-      label={formatDayName(status.serviceDate, today)}
-      values={formatDayHours(dayHours)}
+      title="Hours"
+      summaryLabel={formatDayName(status.serviceDate, today)}
+      summaryValues={formatDayHours(dayHours)}
     >
       {listDates(status.serviceDate, 7).map((date) => (
         <WeekdayHours key={date} hallState={hallState} date={date} />

@@ -24,12 +24,7 @@ export function PricesRow({ hall: { prices, priceNote } }: { hall: Hall }) {
   }
 
   return (
-    <DisclosureRow
-      icon={Receipt}
-      name="Prices"
-      label="Prices"
-      values={[formatPriceRange(prices.map(({ price }) => price))]}
-    >
+    <DisclosureRow icon={Receipt} title="Prices" summaryValues={[formatPriceRange(prices.map(({ price }) => price))]}>
       {prices.map(({ label, price }, index) => (
         <View key={index} accessible className="py-1.5 pr-[30px]">
           <ValueLine variant="secondary" label={label} values={[formatPrice(price)]} />

@@ -76,7 +76,7 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
         <NutritionCard item={item}>
           {hasImplausibleCalories(item) && (
             <Notice icon={TriangleAlert} tone="warning">
-              This value looks too high for one serving.
+              This looks too high for one serving.
             </Notice>
           )}
           {needsReview(item) && copyButton}

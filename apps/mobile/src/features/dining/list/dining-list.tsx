@@ -1,20 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAllowedPosition } from '../../../data/location/use-allowed-position';
 import { estimateWalkMinutes } from '../../../data/location/walk-estimate';
-import { useScrollProps } from '../../../ui/screen';
 import { ListSkeleton } from '../../../ui/skeleton';
-import { usePullToRefresh } from '../../../ui/use-pull-to-refresh';
 import { DietFilterSheet } from '../food/diet-filter-sheet';
 import { FoodRow } from '../food/food-row';
-import { getRowKey, getRowType } from '../food/food-sections';
 import { AllHiddenState, NoResultsState } from '../food/no-food-states';
 import { QueryField } from '../food/query-field';
 import { SectionHeading } from '../food/section-heading';
+import { RowList } from '../food/row-list';
 import type { HallState } from '../hours/hall-state';
-import { useRefreshHours } from '../hours/use-refresh-hours';
 import { DiaryButton } from './diary-button';
 import { DiningTitle, ScopeChips, SearchFilterControl } from './dining-header';
 import { LastCheckNotice, StorageNotice } from './dining-notices';
@@ -29,8 +26,6 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { rows, hiddenCount, isPending } = useDiningRows(hallStates, scope, query);
   const position = useAllowedPosition();
-  const refreshControl = usePullToRefresh(useRefreshHours());
-  const scrollProps = useScrollProps();
   const listRef = useRef<FlashListRef<DiningRow>>(null);
   useScrollToTop(listRef);
   const openFilter = () => setIsFilterOpen(true);
@@ -76,17 +71,12 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
 
   return (
     <>
-      <FlashList
+      <RowList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...scrollProps}
       />
       {isFilterOpen && <DietFilterSheet onClose={() => setIsFilterOpen(false)} />}
     </>

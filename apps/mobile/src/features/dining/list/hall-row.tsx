@@ -15,9 +15,9 @@ import { formatDayHours, formatNextOpening, formatStatus } from '../hours/hours-
 import { StatusBadge } from '../hours/status-badge';
 import { HoursTimeline } from './hours-timeline';
 
-function formatRowHours({ dayHours }: HallState): string | null {
-  if (dayHours.kind === 'open') return formatDayHours(dayHours).join(', ');
-  return dayHours.kind === 'closed' ? (dayHours.closedNote ?? 'Closed today') : null;
+function formatRowHours({ dayHours }: HallState): string[] {
+  if (dayHours.kind === 'open') return formatDayHours(dayHours);
+  return dayHours.kind === 'closed' ? [dayHours.closedNote ?? 'Closed today'] : [];
 }
 
 function formatRowDetail({ hall, status, today }: HallState, venueName?: string): string {
@@ -42,7 +42,7 @@ export const HallRow = memo(function HallRow({ hallState, venueName, walkMinutes
     hall.name,
     formatStatus(status),
     detail,
-    hours,
+    ...hours,
     walkEstimate && `${walkEstimate} on foot`,
     isFavorite && 'favorite',
   ];
@@ -68,9 +68,13 @@ export const HallRow = memo(function HallRow({ hallState, venueName, walkMinutes
           >
             {detail}
           </Text>
-          <Text variant="secondary" color="textSecondary" className="shrink">
-            {hours}
-          </Text>
+          <View className="shrink flex-row flex-wrap gap-x-1">
+            {hours.map((period, index) => (
+              <Text key={period} variant="secondary" color="textSecondary" className="shrink">
+                {index < hours.length - 1 ? `${period},` : period}
+              </Text>
+            ))}
+          </View>
         </View>
         <View className="flex-row items-center justify-end gap-2 py-0.5">
           {status.kind !== 'unpublished' && <HoursTimeline hallState={hallState} />}
