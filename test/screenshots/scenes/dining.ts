@@ -104,6 +104,19 @@ export default [
     },
   },
   {
+    name: 'dining-search-hidden',
+    async open(page, content) {
+      await replaceResponse(page, '/v1/content', {
+        ...content,
+        menuItems: content.menuItems.map((item) => ({ ...item, dietTags: [] })),
+      });
+      await searchDining(page, 'chicken');
+      await selectFilters(page);
+      await pressButton(page, 'Done');
+      await page.getByText('Nothing fits your filters').waitFor();
+    },
+  },
+  {
     name: 'dining-no-favorites',
     async open(page) {
       await openDining(page);
