@@ -90,6 +90,12 @@ describe('names', () => {
     );
   });
 
+  test('does not name the same landmark at two turns in a row', () => {
+    const ways = [MAIN_PATH, buildWay('100,0 100,40 100,100'), buildWay('100,40 300,40'), ALDER_HALL];
+
+    expect(listTurnTexts(ways, [300, 40])).toEqual(['Turn left at Alder Hall', 'Turn right']);
+  });
+
   test('prefers the street that is entered to a building', () => {
     const ways = [MAIN_PATH, buildWay('100,0 100,100', MILL_LANE), ALDER_HALL];
 

@@ -40,9 +40,8 @@ function groupInstructions(instructions: Instruction[]): Group[] {
 /** Returns words such as " at Alder Hall", or an empty string. */
 function describeLandmark({ kind }: Instruction, { behind, here, ahead }: Surroundings): string {
   // A landmark that the previous step has named does not tell the two junctions apart.
-  const isAheadClearer = !here || (here === behind && ahead !== here);
-  if (ahead && isAheadClearer && kind !== 'remount') return ` toward ${ahead}`;
-  return here ? ` ${kind === 'depart' ? 'from' : 'at'} ${here}` : '';
+  if (here && here !== behind) return ` ${kind === 'depart' ? 'from' : 'at'} ${here}`;
+  return ahead && ahead !== here && kind !== 'remount' ? ` toward ${ahead}` : '';
 }
 
 function getConjunction(previous: Instruction, instruction: Instruction): string {
@@ -50,7 +49,7 @@ function getConjunction(previous: Instruction, instruction: Instruction): string
   return leadsOnto && instruction.leg.startM - previous.leg.startM <= MAX_APPROACH_M ? ' and ' : ', then ';
 }
 
-function describeGroup(group: Group, surroundings: Surroundings): Pick<RouteStep, 'text' | 'maneuver'> {
+function describeGroup(group: Group, surroundings: Surroundings) {
   const [first] = group;
   const lead = getPhrase(first);
   let { isNamed } = lead;
@@ -64,7 +63,7 @@ function describeGroup(group: Group, surroundings: Surroundings): Pick<RouteStep
   }
   const landmark = isNamed ? '' : describeLandmark(first, surroundings);
   const text = lead.text.charAt(0).toUpperCase() + lead.text.slice(1) + landmark + continuation;
-  return { text, maneuver: lead.maneuver };
+  return { text, maneuver: lead.maneuver, isNamed };
 }
 
 function describeArrival(plane: Plane, { legs, end }: Itinerary, destinationName = 'your destination'): string {
@@ -97,15 +96,14 @@ export function listSteps(
   stepLandmarks[0] = names.start ?? stepLandmarks[0];
   stepLandmarks.push(names.destination);
 
+  let behind: Surroundings['behind'];
   const steps = groups.map((group, index): RouteStep => {
     const { leg } = group[0];
     const nextLeg = groups[index + 1]?.[0].leg;
-    const behind = index > 0 ? stepLandmarks[index - 1] : null;
-    const { text, maneuver } = describeGroup(group, {
-      behind,
-      here: stepLandmarks[index],
-      ahead: stepLandmarks[index + 1],
-    });
+    const here = stepLandmarks[index];
+    const { text, maneuver, isNamed } = describeGroup(group, { behind, here, ahead: stepLandmarks[index + 1] });
+    // A step that names a street leaves its landmark unmentioned, and so free for the next step.
+    behind = isNamed ? null : here;
     return {
       text,
       maneuver,
