@@ -138,6 +138,30 @@ describe('connections', () => {
     await closed;
   });
 
+  test('closing delivers a large response that the client has not read yet', async () => {
+    const server = await createTestServer();
+    const body = Buffer.alloc(32 * 1024 * 1024);
+    server.get('/large', () => body);
+    const response = await fetch(`${await server.listen({ host: '127.0.0.1', port: 0 })}/large`);
+
+    const closed = server.close();
+    await delay(300);
+
+    expect((await response.arrayBuffer()).byteLength).toBe(body.length);
+    await closed;
+  });
+
+  test('closing does not wait for a connection that has sent nothing', async () => {
+    const server = await createTestServer();
+    const url = new URL(await server.listen({ host: '127.0.0.1', port: 0 }));
+    const socket = connect(Number(url.port), url.hostname).resume();
+    await once(server.server, 'connection');
+
+    await Promise.all([server.close(), once(socket, 'close')]);
+
+    expect(socket.destroyed).toBe(true);
+  });
+
   test('a request that never completes gets 408', async () => {
     const server = await createTestServer();
     expect(server.server).toMatchObject({ headersTimeout: 10_000, requestTimeout: 10_000 });

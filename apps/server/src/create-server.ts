@@ -4,12 +4,12 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { ApiError, sendError, sendNotFound } from './api-error';
 import type { Config } from './config';
+import { drainConnectionsOnClose } from './drain-connections';
 import { createLoggerOptions, registerAccessLog } from './logging';
 import { registerRequestQueue } from './request-queue';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const INACTIVITY_TIMEOUT_MS = 60 * SECOND_MS;
-const IDLE_SWEEP_INTERVAL_MS = 100;
 /** No endpoint reads a body. */
 const BODY_LIMIT_BYTES = 1024;
 
@@ -42,7 +42,7 @@ export async function createServer(config: Config): Promise<FastifyInstance> {
   server.setNotFoundHandler(sendNotFound);
   registerAccessLog(server, config);
   registerRequestQueue(server);
-  closeIdleConnectionsOnShutdown(server);
+  drainConnectionsOnClose(server);
 
   server.addHook('onRequest', (_request, reply, done) => {
     reply.headers(SECURITY_HEADERS);
@@ -63,14 +63,4 @@ async function registerRateLimit(server: FastifyInstance, requestsPerMinute: num
     errorResponseBuilder: (_request, { after }) =>
       new ApiError(429, 'rate_limited', `Too many requests from this address; retry in ${after}.`),
   });
-}
-
-/** Node closes idle connections only once, so one that was busy then would delay the exit by its keep-alive time. */
-function closeIdleConnectionsOnShutdown(server: FastifyInstance): void {
-  let timer: NodeJS.Timeout | undefined;
-  server.addHook('preClose', (done) => {
-    timer = setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
-    done();
-  });
-  server.addHook('onClose', () => clearInterval(timer));
 }
