@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { Content } from '@campus-helper/core/content/schema';
 import type { FastifyBaseLogger } from 'fastify';
+import { pollFile, readFileSignature } from '../poll-file';
 import { CONTENT_FILE_NAME, loadContentFile } from './content-file';
-import { pollFile, readFileSignature } from './poll-file';
 
 const MAX_STATUS_ERROR_COUNT = 20;
 

@@ -1,12 +1,11 @@
 import { FEED_STALE_AGE_MS } from '@campus-helper/core/api/feed';
 import type { FeedAccount } from '@campus-helper/core/content/schema';
-import { decodeBuffer } from 'encoding-sniffer';
 import { ProviderCache } from '../providers/provider-cache';
 import type { ProviderContext } from '../providers/provider-context';
 import { fetchResponse } from '../providers/provider-request';
 import type { ProviderStatus } from '../providers/refresh-scheduler';
 import type { PostList } from './post-list';
-import { parseRssPosts, type RssPost } from './rss-posts';
+import type { RssPost } from './rss-posts';
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8';
 
@@ -59,6 +58,11 @@ export class RssReader {
     });
     if (status === 304 && previousSnapshot) return previousSnapshot;
 
+    // These parsers are the slowest modules to load, so the start of the backend does not wait for them.
+    const [{ decodeBuffer }, { parseRssPosts }] = await Promise.all([
+      import('encoding-sniffer'),
+      import('./rss-posts'),
+    ]);
     const charset = headers.get('content-type')?.match(/charset="?([\w-]+)/i)?.[1];
     const xml = decodeBuffer(body, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' });
     const etag = headers.get('etag');

@@ -1,18 +1,15 @@
-import { createHash } from 'node:crypto';
 import type { MapInfo, ThemedTile } from '@campus-helper/core/api/map';
 import { decodeGraph } from '@campus-helper/core/routing/graph-format';
 import { createRouter, type Router } from '@campus-helper/core/routing/router';
 import type { FastifyBaseLogger } from 'fastify';
 import { createStaticBody, type StaticBody } from '../static-body';
-import { MAX_ZOOM, MIN_ZOOM, STYLE_FINGERPRINT, TILE_SIZE_PX } from '../tiles/map-style';
+import { MAX_ZOOM, MIN_ZOOM, TILE_SIZE_PX } from '../tiles/map-style';
 import { OfflineTiles } from '../tiles/offline-tiles';
-import { TileCache } from '../tiles/tile-cache';
-import { createTileRenderer } from '../tiles/tile-renderer';
+import type { TileCache } from '../tiles/tile-cache';
 import { createWorkerPool } from '../worker-pool';
 import type { MapData, MapSource } from './map-build-worker';
 
 const ATTRIBUTION = '© OpenStreetMap contributors';
-const VERSION_LENGTH = 16;
 
 /** Everything that the backend serves under one `mapVersion`. */
 export interface CampusMap {
@@ -24,23 +21,24 @@ export interface CampusMap {
   getTile(tile: ThemedTile): Promise<Uint8Array>;
   /** Starts rendering the offline download in the background, which fills the cache and makes its size exact. */
   prepareOfflineTiles(): void;
-  close(): Promise<void>;
+  stopOfflineTiles(): void;
 }
 
-export async function buildCampusMap(source: MapSource, log: FastifyBaseLogger): Promise<CampusMap> {
-  const { file, bounds, buildings } = source;
-  const { graphBytes, footprintsJson, sceneBytes, extent } = await buildMapDataInWorker(source);
+export async function buildCampusMap(
+  source: MapSource,
+  tileCache: TileCache,
+  log: FastifyBaseLogger,
+): Promise<CampusMap> {
+  const { bounds } = source;
+  const { graphBytes, footprintsJson, scene } = await buildMapDataInWorker(source);
+  const { mapVersion } = scene;
   const bodies = Promise.all([createStaticBody(graphBytes), createStaticBody(footprintsJson)]);
   // Routing on the decoded bytes gives the backend exactly the graph that phones download.
   const router = createRouter(decodeGraph(graphBytes));
   const [graphBody, footprintsBody] = await bodies;
-  const contentJson = JSON.stringify({ bounds, buildings });
-  const mapVersion = hashParts([file.bytes, contentJson, STYLE_FINGERPRINT, graphBytes, footprintsJson]);
 
-  const logRenderError = (error: unknown) => log.error({ err: error }, 'Tile rendering failed');
-  const renderer = createTileRenderer(sceneBytes, logRenderError);
-  const tileCache = new TileCache(renderer.renderTile, extent);
-  const offlineTiles = new OfflineTiles(bounds, (tile) => tileCache.getTile(tile));
+  const getTile = (tile: ThemedTile) => tileCache.getTile(scene, tile);
+  const offlineTiles = new OfflineTiles(bounds, getTile);
 
   function getInfo(): MapInfo {
     const offline = offlineTiles.getSummary();
@@ -61,12 +59,11 @@ export async function buildCampusMap(source: MapSource, log: FastifyBaseLogger):
     graphBody,
     footprintsBody,
     getInfo,
-    getTile: (tile) => tileCache.getTile(tile),
-    prepareOfflineTiles: () => void offlineTiles.renderRemainingTiles().catch(logRenderError),
-    close() {
-      offlineTiles.stopRendering();
-      return renderer.close();
+    getTile,
+    prepareOfflineTiles() {
+      offlineTiles.renderRemainingTiles().catch((error: unknown) => log.error({ err: error }, 'Offline tiles failed'));
     },
+    stopOfflineTiles: () => offlineTiles.stopRendering(),
   };
 }
 
@@ -80,10 +77,4 @@ async function buildMapDataInWorker(source: MapSource): Promise<MapData> {
   } finally {
     await pool.destroy();
   }
-}
-
-function hashParts(parts: (string | Uint8Array)[]): string {
-  const hash = createHash('sha256');
-  for (const part of parts) hash.update(part);
-  return hash.digest('hex').slice(0, VERSION_LENGTH);
 }

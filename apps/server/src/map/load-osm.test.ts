@@ -1,4 +1,4 @@
-import { mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { OsmData } from '@campus-helper/core/osm/osm-data';
@@ -121,6 +121,13 @@ test('names both accepted files when there is no map file', async () => {
   await expect(loadFiles({})).rejects.toThrow('no map file found; expected map.osm.pbf or map.osm');
 });
 
+test('an unreadable map file is reported without its directory', async () => {
+  const directory = await createCampusDirectory({});
+  await mkdir(join(directory, 'map.osm'));
+
+  await expect(loadOsm(directory)).rejects.toThrow(/^map\.osm: the path is not a regular file$/);
+});
+
 test('refuses to choose between two map files', async () => {
   await expect(loadFiles({ 'map.osm': VALID_XML, 'map.osm.pbf': VALID_PBF })).rejects.toThrow(
     'found both map.osm.pbf and map.osm',
@@ -142,7 +149,7 @@ test.each([
 
       const isClearOutcome = await loadOsm(directory).then(
         ({ ways }) => ways.length > 0,
-        (error: unknown) => error instanceof MapFileError && error.message.startsWith(path),
+        (error: unknown) => error instanceof MapFileError && error.message.startsWith(`${fileName}: `),
       );
 
       expect(isClearOutcome).toBe(true);

@@ -2,7 +2,9 @@ import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ContentStore } from '../content/content-store';
-import { pollFile, readFileSignature } from '../content/poll-file';
+import { pollFile, readFileSignature } from '../poll-file';
+import { TileCache } from '../tiles/tile-cache';
+import { createTileRenderer } from '../tiles/tile-renderer';
 import { buildCampusMap, type CampusMap } from './campus-map';
 import { MAP_FILE_NAMES, readMapFile, type MapFile } from './load-osm';
 import type { MapSource } from './map-build-worker';
@@ -32,8 +34,10 @@ export async function openMapStore(
       return { path, signature: await readFileSignature(path) };
     }),
   );
+  const tileRenderer = createTileRenderer((error) => log.error({ err: error }, 'Tile worker failed'));
+  const tileCache = new TileCache(tileRenderer.renderTile);
   let source = getSource(await readMapFile(campusDirectory));
-  let map = await buildCampusMap(source, log);
+  let map = await buildCampusMap(source, tileCache, log);
   let rejection: string | null = null;
   let pendingRefresh = Promise.resolve();
   let isClosed = false;
@@ -48,10 +52,10 @@ export async function openMapStore(
     const newSource = getSource(file);
     if (isClosed || isDeepStrictEqual(newSource, source)) return;
     const previousMap = map;
-    map = await buildCampusMap(newSource, log);
+    map = await buildCampusMap(newSource, tileCache, log);
     source = newSource;
     log.info({ mapVersion: map.mapVersion }, 'Map loaded');
-    await previousMap.close();
+    previousMap.stopOfflineTiles();
   }
 
   async function refreshMap(): Promise<void> {
@@ -85,7 +89,8 @@ export async function openMapStore(
       isClosed = true;
       for (const stopPolling of stopFunctions) stopPolling();
       await pendingRefresh;
-      await map.close();
+      map.stopOfflineTiles();
+      await tileRenderer.close();
     },
   };
 }

@@ -1,8 +1,9 @@
 import { TRAVEL_MODES, type TravelMode } from '@campus-helper/core/api/route';
 import { getPlaneDistanceM } from '@campus-helper/core/geo/plane';
-import { isOpen, type Graph, type GraphBuilding } from '@campus-helper/core/routing/graph';
+import type { Graph, GraphBuilding } from '@campus-helper/core/routing/graph';
 import { createSnapper, MAX_BUILDING_DISTANCE_M, type Snapper } from '@campus-helper/core/routing/snapping';
 import { formatValue, type Problems, type Warning } from '../content/validation/problems';
+import { findNetworkErrors } from './network-errors';
 
 const MODE_PHRASES: Record<TravelMode, string> = { walk: 'on foot', bike: 'by bike' };
 
@@ -15,9 +16,8 @@ function getArrivalDistanceM({ plane }: Graph, snapper: Snapper, building: Graph
 
 /** Lists the buildings that routes do not come close to. */
 export function checkReachability(graph: Graph): Problems {
-  if (!graph.edges.some((edge) => isOpen(edge.type.traversals.walk))) {
-    return { errors: ['campus.bounds: the map has no path or street inside these bounds'], warnings: [] };
-  }
+  const errors = findNetworkErrors(graph);
+  if (errors.length > 0) return { errors, warnings: [] };
 
   const snapper = createSnapper(graph);
   const warnings = graph.buildings.flatMap((building, index): Warning[] => {

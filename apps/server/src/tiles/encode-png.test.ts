@@ -5,7 +5,8 @@ import { encodePng } from './encode-png';
 /** Repeats `colors` across a tile, and returns them as they come back from the PNG. */
 function roundTripColors(colors: number[][]): number[][] {
   const pattern = Buffer.from(colors.flatMap((color) => [...color, 255]));
-  const channels = convertIndexedToRgb(decode(encodePng(Buffer.alloc(512 * 512 * 4, pattern), 'light')));
+  const png = encodePng(Buffer.alloc(512 * 512 * 4, pattern), 'light');
+  const channels = convertIndexedToRgb(decode(png, { checkCrc: true }));
   return colors.map((_color, index) => [...channels.subarray(index * 3, index * 3 + 3)]);
 }
 

@@ -1,57 +1,42 @@
+import { crc32, deflateSync } from 'node:zlib';
 import type { MapTheme } from '@campus-helper/core/api/map';
-import { encode } from 'fast-png';
-import { COLORS, TILE_SIZE_PX } from './map-style';
+import { TILE_SIZE_PX } from './map-style';
+import { quantizeTile } from './quantize-tile';
 
-type Rgb = [number, number, number];
-
-const MAX_PALETTE_LENGTH = 256;
-/** An antialiased pixel reuses a palette entry that is this close in every channel. The eye cannot tell them apart. */
-const MAX_CHANNEL_ERROR = 4;
+const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+/** 8 bits per pixel, indexed color, and the default compression, filter and interlace methods. */
+const IMAGE_FORMAT = Uint8Array.of(8, 3, 0, 0, 0);
 const COMPRESSION_LEVEL = 4;
 
 /**
- * Encodes a tile's opaque RGBA pixels as a palette PNG. The palette starts with the theme's colors, so flat areas
- * are exact and match the neighboring tiles; a general quantizer shifts them, and is several times slower.
+ * Encodes a tile's opaque RGBA pixels as a palette PNG. The libraries that accept a given palette compress in
+ * JavaScript, which takes longer than painting the tile.
  */
 export function encodePng(pixels: Uint8Array | Uint8ClampedArray, theme: MapTheme): Uint8Array {
-  const palette = Object.values(COLORS[theme]).map((hex) => splitChannels(Number.parseInt(hex.slice(1), 16)));
-  const pixelView = new DataView(pixels.buffer, pixels.byteOffset, pixels.byteLength);
-  const paletteIndexes = new Uint8Array(TILE_SIZE_PX ** 2);
-  const paletteIndexByColor = new Map<number, number>();
-
-  let previousColor = -1;
-  let paletteIndex = 0;
-  for (let pixelIndex = 0; pixelIndex < paletteIndexes.length; pixelIndex++) {
-    const color = pixelView.getUint32(pixelIndex * 4) >>> 8;
-    // Most pixels repeat the previous one and need no lookup.
-    if (color !== previousColor) {
-      paletteIndex = paletteIndexByColor.get(color) ?? findOrAddColor(palette, splitChannels(color));
-      paletteIndexByColor.set(color, paletteIndex);
-      previousColor = color;
-    }
-    paletteIndexes[pixelIndex] = paletteIndex;
+  const { palette, paletteIndexes } = quantizeTile(pixels, theme);
+  // Each scanline starts with its filter type, and 0 is none.
+  const scanlines = new Uint8Array(TILE_SIZE_PX * (TILE_SIZE_PX + 1));
+  for (let y = 0; y < TILE_SIZE_PX; y++) {
+    scanlines.set(paletteIndexes.subarray(y * TILE_SIZE_PX, (y + 1) * TILE_SIZE_PX), y * (TILE_SIZE_PX + 1) + 1);
   }
-
-  const image = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data: paletteIndexes, palette };
-  // The result is a view of a larger buffer, which a cache must not keep alive.
-  return encode(image, { zlib: { level: COMPRESSION_LEVEL } }).slice();
+  const png = Buffer.concat([
+    SIGNATURE,
+    encodeChunk('IHDR', Buffer.concat([encodeUint32(TILE_SIZE_PX), encodeUint32(TILE_SIZE_PX), IMAGE_FORMAT])),
+    encodeChunk('PLTE', Buffer.from(palette.flat())),
+    encodeChunk('IDAT', deflateSync(scanlines, { level: COMPRESSION_LEVEL })),
+    encodeChunk('IEND', Buffer.alloc(0)),
+  ]);
+  // A small Buffer is a view of a shared pool, which a cache must not keep alive.
+  return new Uint8Array(png);
 }
 
-/** Returns the index of the entry nearest to `color`, after adding `color` if none is near and there is room. */
-function findOrAddColor(palette: Rgb[], color: Rgb): number {
-  let nearestIndex = 0;
-  let nearestError = Infinity;
-  palette.forEach((entry, index) => {
-    const error = Math.max(Math.abs(entry[0] - color[0]), Math.abs(entry[1] - color[1]), Math.abs(entry[2] - color[2]));
-    if (error < nearestError) {
-      nearestIndex = index;
-      nearestError = error;
-    }
-  });
-  if (nearestError <= MAX_CHANNEL_ERROR || palette.length === MAX_PALETTE_LENGTH) return nearestIndex;
-  return palette.push(color) - 1;
+function encodeChunk(type: string, data: Buffer): Buffer {
+  const typeAndData = Buffer.concat([Buffer.from(type), data]);
+  return Buffer.concat([encodeUint32(data.length), typeAndData, encodeUint32(crc32(typeAndData))]);
 }
 
-function splitChannels(color: number): Rgb {
-  return [color >> 16, (color >> 8) & 0xff, color & 0xff];
+function encodeUint32(value: number): Buffer {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
 }

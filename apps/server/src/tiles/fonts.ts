@@ -12,6 +12,8 @@ const FONT_MODULES_BY_FAMILY = {
 /** Registers the fonts of `TEXT_STYLES` for every canvas, and returns a function that measures text in them. */
 export function loadFonts(): MeasureText {
   for (const [family, fontModule] of Object.entries(FONT_MODULES_BY_FAMILY)) {
+    // A registered font stays in memory for the life of the process.
+    if (GlobalFonts.has(family)) continue;
     GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(fontModule), family);
   }
   const context = createCanvas(1, 1).getContext('2d');

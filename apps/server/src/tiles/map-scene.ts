@@ -16,6 +16,16 @@ export interface MapScene extends MapFeatures {
   buildings: SceneBuilding[];
 }
 
+/** A `MapScene` as the main thread hands it to the tile worker. */
+export interface SerializedScene {
+  mapVersion: string;
+  mapFileHash: string;
+  /** From `v8.serialize`. They are in shared memory, so that posting them with each tile copies nothing. */
+  bytes: Uint8Array;
+  /** Encloses all features, in world coordinates. */
+  extent: Box;
+}
+
 export function createScene(
   features: MapFeatures,
   buildings: Building[],

@@ -58,17 +58,16 @@ export class TilePainter {
       }
     }
 
-    const tileBox = scaleBox(worldBox, getWorldSize(tile.z));
-    for (const label of this.getLabels(tile.z)) {
-      if (label.runs.some(({ box }) => doBoxesIntersect(box, tileBox))) this.paintLabel(label, tile);
-    }
+    for (const label of this.listLabels(tile)) this.paintLabel(label, tile);
     return context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX).data;
   }
 
-  private getLabels(zoom: number): Label[] {
-    const labels = this.labelsByZoom.get(zoom) ?? layOutLabels(this.scene, zoom, this.measureText);
-    this.labelsByZoom.set(zoom, labels);
-    return labels;
+  /** Lists the labels that reach into the tile. */
+  listLabels(tile: ThemedTile): Label[] {
+    const labels = this.labelsByZoom.get(tile.z) ?? layOutLabels(this.scene, tile.z, this.measureText);
+    this.labelsByZoom.set(tile.z, labels);
+    const tileBox = scaleBox(getTileBox(tile, TILE_MARGIN), getWorldSize(tile.z));
+    return labels.filter(({ runs }) => runs.some(({ box }) => doBoxesIntersect(box, tileBox)));
   }
 
   private paintArea({ kind, outline, holes }: AreaFeature, tile: ThemedTile): void {

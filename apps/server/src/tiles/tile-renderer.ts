@@ -1,24 +1,25 @@
-import type { ThemedTile } from '@campus-helper/core/api/map';
 import { createWorkerPool } from '../worker-pool';
+import type { RenderedTile, TileTask } from './tile-worker';
 
 export interface TileRenderer {
-  renderTile: (tile: ThemedTile) => Promise<Uint8Array>;
+  renderTile: (task: TileTask) => Promise<RenderedTile>;
   /** Finishes the queued tiles, then releases the worker. */
   close: () => Promise<void>;
 }
 
 /** Renders tiles in order on one worker thread, which starts with the first tile and restarts after a crash. */
-export function createTileRenderer(sceneBytes: Uint8Array, onError: (error: unknown) => void): TileRenderer {
-  const pool = createWorkerPool<ThemedTile, Uint8Array>(new URL('./tile-worker.ts', import.meta.url), {
-    workerData: sceneBytes,
+export function createTileRenderer(onError: (error: unknown) => void): TileRenderer {
+  const pool = createWorkerPool<TileTask, RenderedTile>(new URL('./tile-worker.ts', import.meta.url), {
     // Listing the installed fonts only costs memory; a character that Inter lacks still falls back to them.
     env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
     idleTimeout: Infinity,
     stricterFIFO: true,
+    // The worker has its next tile at hand, instead of waiting for a busy main thread to send it.
+    concurrentTasksPerWorker: 8,
     // The canvas frees native memory in finalizers, which do not run while a worker blocks in Atomics.wait.
     atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
   pool.on('error', onError);
-  return { renderTile: (tile) => pool.run(tile), close: () => pool.close() };
+  return { renderTile: (task) => pool.run(task), close: () => pool.close() };
 }
