@@ -40,7 +40,7 @@ const FIXED_ROUTES: Record<TravelMode, FixedRoute> = {
   },
 };
 
-export function offsetCoordinates({ lat, lon }: Coordinates, eastM: number, northM: number): Coordinates {
+function offsetCoordinates({ lat, lon }: Coordinates, eastM: number, northM: number): Coordinates {
   const metersPerDegreeLon = METERS_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
   return { lat: lat + northM / METERS_PER_DEGREE_LAT, lon: lon + eastM / metersPerDegreeLon };
 }

@@ -20,3 +20,8 @@
 input[dir]:focus {
   outline: none;
 }
+
+/* react-native-web paints the thumb of a switch that is on teal, whatever its thumbColor. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -26,7 +26,7 @@ function formatDownloadSize({ offline }: MapInfo): string {
 function describeFailure(error: Error, isOnline: boolean, hasPreviousMap: boolean): string {
   const outcome = hasPreviousMap ? 'The update stopped, and your saved map still works.' : 'The download stopped.';
   if (!getServiceFailure(error)) return `${outcome} Your phone may be out of storage.`;
-  return `${outcome} ${isOnline ? 'We couldn’t reach the campus server.' : 'It continues when you’re back online.'}`;
+  return `${outcome} ${isOnline ? 'The server didn’t answer.' : 'It continues when you’re back online.'}`;
 }
 
 function DownloadProgress() {
@@ -52,12 +52,13 @@ export function OfflineMapSwitch() {
   const mapInfo = useMapInfo(true).entry?.value ?? storedMap;
   const { isSyncing, error, retry } = useOfflineMapSync();
 
-  const isCurrent = isEnabled && storedMap?.mapVersion !== undefined && storedMap.mapVersion === mapInfo?.mapVersion;
+  const isCurrent = isEnabled && storedMap != null && storedMap.mapVersion === mapInfo?.mapVersion;
   const isDownloading = isEnabled && isSyncing && !isCurrent;
 
   function getStatusText(): string {
     if (isCurrent) return 'Saved on this phone';
     if (isDownloading) return storedMap ? 'Updating' : 'Downloading';
+    if (isEnabled) return storedMap ? 'Update waiting' : 'Not saved yet';
     return 'Works with no signal';
   }
 

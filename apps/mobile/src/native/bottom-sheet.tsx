@@ -14,6 +14,9 @@ const DETAILS_PREVIEW_HEIGHT = 130;
 const PREVIEW_HEIGHT_SHARE = 0.42;
 const MAX_COLLAPSED_HEIGHT_SHARE = 0.62;
 
+/** By default the library makes the whole sheet one slider, which hides its controls from VoiceOver. */
+const WITHOUT_ACCESSIBILITY_ELEMENT = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 const HandleContext = createContext<{ isExpanded: boolean; toggleExpansion: () => void } | null>(null);
 
 /** A button as well, so that the sheet expands without a drag. */
@@ -78,10 +81,7 @@ export function BottomSheet(props: BottomSheetProps) {
         enablePanDownToClose={onClose !== undefined}
         handleComponent={Handle}
         backgroundComponent={Background}
-        // By default the sheet is one accessibility element, which hides its controls on iOS.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
+        {...WITHOUT_ACCESSIBILITY_ELEMENT}
         onChange={setSnapIndex}
         onClose={onClose}
       >

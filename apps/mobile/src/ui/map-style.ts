@@ -19,5 +19,5 @@ export const STRAIGHT_LINE_DASHES = [2, 8];
 export function getMapColors(scheme: ColorSchemeName) {
   const { accent, surface } = COLORS[scheme];
   // The fill is translucent, because the tile below it carries the building's name.
-  return { line: accent, lineCasing: surface, footprintFill: `${accent}26` };
+  return { line: accent, lineCasing: surface, footprintFill: `${accent}1F` };
 }

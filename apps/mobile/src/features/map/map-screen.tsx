@@ -1,6 +1,6 @@
 import type { Building } from '@campus-helper/core/content/schema';
 import type { Coordinates } from '@campus-helper/core/geo/coordinates';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
@@ -44,7 +44,9 @@ function useUserPosition(): Coordinates | null {
 /** Focuses each new `target`. The returned function focuses another point, or with null leaves the map to the user. */
 function useMapFocus(target: MapTarget | null): [MapFocus | null, (point: Coordinates | null) => void] {
   const [override, setOverride] = useState<{ target: MapTarget | null; point: Coordinates | null } | null>(null);
-  if (override && override.target !== target) setOverride(null);
+  // "Show on map" can name the selected hall again, so leaving the tab also restores the focus.
+  const isScreenFocused = useIsFocused();
+  if (override && (override.target !== target || !isScreenFocused)) setOverride(null);
   const point = override ? override.point : target?.waypoint;
   const focus = useMemo(() => (point ? { points: [point], maxZoom: BUILDING_ZOOM } : null), [point]);
   return [focus, (newPoint) => setOverride({ target, point: newPoint })];

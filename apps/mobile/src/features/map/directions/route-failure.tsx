@@ -11,7 +11,7 @@ import type { RouteFailure } from '../../../data/routes/find-directions';
 import { useSetting } from '../../../data/settings/use-settings';
 import { formatRouteDistance } from '../../../format/distances';
 import { Button } from '../../../ui/button';
-import { Notice } from '../../../ui/notice';
+import { FactLine } from '../fact-line';
 import { RouteMessage } from './route-message';
 import type { EndpointName } from './use-route-plan';
 
@@ -43,9 +43,10 @@ export function RouteFailureMessage({ code, request, isRetrying, onRetry, onEdit
     <>
       <RouteMessage icon={icon} title={title} message={`${distanceText} in a straight line`} />
       {!endpoint && !hasOfflineMap && (
-        <Notice icon={CloudDownload}>
-          For next time, turn on “Offline map and directions” on the Map or in Settings.
-        </Notice>
+        <FactLine
+          icon={CloudDownload}
+          text="For next time, turn on “Offline map and directions” on the Map or in Settings."
+        />
       )}
       {endpoint ? (
         <Button label={`Choose another ${endpoint}`} onPress={() => onEdit(endpoint)} />

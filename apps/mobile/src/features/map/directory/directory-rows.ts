@@ -1,6 +1,6 @@
 import type { Building } from '@campus-helper/core/content/schema';
 
-export const MAX_RECENT_BUILDING_COUNT = 5;
+const MAX_RECENT_BUILDING_COUNT = 5;
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
