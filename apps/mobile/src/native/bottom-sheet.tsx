@@ -23,7 +23,7 @@ const HandleContext = createContext<{ isExpanded: boolean; toggleExpansion: () =
 function Handle() {
   const context = use(HandleContext);
   const style = { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 8 } as const;
-  const grip = <View className="h-[5px] w-9 rounded-full bg-border" />;
+  const grip = <View className="h-[5px] w-9 rounded-full bg-textSecondary opacity-30" />;
   if (!context) return <View style={style}>{grip}</View>;
   return (
     <Pressable
@@ -69,6 +69,11 @@ export function BottomSheet(props: BottomSheetProps) {
   );
 
   const toggleExpansion = () => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1);
+  // The library stays at its last position when the snap point that it rests on is removed.
+  const hasLostSnapPoint = snapIndex >= snapPoints.length;
+  useEffect(() => {
+    if (hasLostSnapPoint) sheetRef.current?.snapToIndex(0);
+  }, [hasLostSnapPoint]);
   useBackButton(isExpanded ? toggleExpansion : null);
   useEffect(() => onCollapsedHeightChange(collapsedHeight), [onCollapsedHeightChange, collapsedHeight]);
 

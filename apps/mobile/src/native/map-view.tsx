@@ -12,8 +12,6 @@ import { MapMarker } from './map-marker';
 import { getCameraRegion, getRegionZoom } from './map-region';
 
 const CAMERA_ANIMATION_MS = 350;
-/** A region's zoom is approximate, and tiles of the next level appear before that level is reached. */
-const MARKER_ZOOM_TOLERANCE = 0.25;
 /** Android draws overlays by `zIndex`, above the tile layers at 0 and 1. */
 const Z_INDEXES = { footprint: 2, casing: 3, line: 4 };
 
@@ -87,7 +85,7 @@ const BuildingDots = memo(function BuildingDots(props: { buildings: BuildingMark
 });
 
 function shouldShowDots(zoom: number): boolean {
-  return zoom >= MIN_MARKER_ZOOM - MARKER_ZOOM_TOLERANCE;
+  return Math.round(zoom) >= MIN_MARKER_ZOOM;
 }
 
 function ReactNativeMapView(props: MapViewProps) {

@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANTS = {
   surface: { className: 'size-11 bg-surface', color: 'text' },
-  floating: { className: 'size-11 bg-surface', color: 'text' },
+  floating: { className: 'size-11 border border-border bg-surface', color: 'text' },
   fill: { className: 'size-9 bg-fill', color: 'text' },
   accent: { className: 'size-9 bg-accentSurface', color: 'accent' },
   plain: { className: 'size-11', color: 'textSecondary' },

@@ -7,8 +7,8 @@
 }
 
 /* Leaflet adds the tiles' colors, which would turn two stacked layers white. */
-.preview-map.leaflet-container img.leaflet-tile {
-  mix-blend-mode: normal;
+.preview-map .leaflet-layer {
+  isolation: isolate;
 }
 
 .preview-map[data-dots='hidden'] .marker-dot {

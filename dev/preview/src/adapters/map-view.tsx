@@ -38,11 +38,15 @@ export function MapView(props: MapViewProps) {
       zoomControl: false,
       attributionControl: false,
       keyboard: false,
+      zoomSnap: 0,
       zoomAnimation: false,
     });
     map.on('click', (event) => reportPress(event.latlng));
     map.on('dragstart', () => reportPan());
-    map.on('zoomend', () => (container.dataset.dots = map.getZoom() < MIN_MARKER_ZOOM ? 'hidden' : 'visible'));
+    map.on(
+      'zoomend',
+      () => (container.dataset.dots = Math.round(map.getZoom()) < MIN_MARKER_ZOOM ? 'hidden' : 'visible'),
+    );
     map.whenReady(() => reportReady());
     mapRef.current = map;
     return () => void map.remove();

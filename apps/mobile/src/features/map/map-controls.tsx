@@ -22,7 +22,7 @@ export function FindBuildingButton({ onPress }: { onPress: () => void }) {
   return (
     <Touchable
       role="button"
-      className="min-h-12 flex-1 flex-row items-center gap-2.5 rounded-button bg-surface px-3.5 py-2"
+      className="min-h-12 flex-1 flex-row items-center gap-2.5 rounded-button border border-border bg-surface px-3.5 py-2"
       style={FLOATING_SHADOW}
       onPress={onPress}
     >

@@ -27,10 +27,13 @@ interface CampusMapProps extends MapOverlays, Pick<MapViewProps, 'size' | 'inset
   isCovered: boolean;
 }
 
-function useCamera({ focus, content, size }: CampusMapProps, insets: MapInsets): MapCamera {
+function useCamera({ focus, content, size, baseMap }: CampusMapProps, insets: MapInsets): MapCamera {
+  const height = size.height - insets.top - insets.bottom;
+  // Beyond the last level of its tiles the map is blurred, which offline happens early.
+  const sharpZoom = baseMap.tileLayers.at(-1)?.maxNativeZoom ?? ZOOM_RANGE.max;
   const focusCamera = useMemo(
-    () => focus && fitCamera(focus, { width: size.width, height: size.height - insets.top - insets.bottom }),
-    [focus, size.width, size.height, insets.top, insets.bottom],
+    () => focus && fitCamera({ ...focus, maxZoom: Math.min(focus.maxZoom, sharpZoom) }, { width: size.width, height }),
+    [focus, sharpZoom, size.width, height],
   );
   const [lastCamera, setLastCamera] = useState(focusCamera ?? { center: content.campus, zoom: CAMPUS_ZOOM });
   if (focusCamera && focusCamera !== lastCamera) setLastCamera(focusCamera);

@@ -45,7 +45,10 @@ export function EndpointCard(props: EndpointCardProps) {
   return (
     <View pointerEvents="box-none" className="flex-row items-start gap-2">
       <BackButton variant="floating" />
-      <View className="flex-1 flex-row items-center rounded-card bg-surface" style={FLOATING_SHADOW}>
+      <View
+        className="flex-1 flex-row items-center rounded-card border border-border bg-surface"
+        style={FLOATING_SHADOW}
+      >
         <View className="flex-1">
           <EndpointField name="start" {...props} />
           <View className="ml-11 h-px bg-border" />

@@ -69,7 +69,10 @@ export function PickOnMapPrompt({ name, onCancel }: { name: EndpointName; onCanc
   useAnnouncement(prompt);
   useBackButton(onCancel);
   return (
-    <View className="flex-row items-center gap-3 rounded-card bg-surface py-1.5 pl-4" style={FLOATING_SHADOW}>
+    <View
+      className="flex-row items-center gap-3 rounded-card border border-border bg-surface py-1.5 pl-4"
+      style={FLOATING_SHADOW}
+    >
       <Icon icon={MapPinned} color="accent" />
       <Text weight="medium" isScaleLimited className="flex-1">
         {prompt}
