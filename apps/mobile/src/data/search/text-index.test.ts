@@ -4,7 +4,7 @@ import { buildTextIndex } from './text-index';
 
 const NAMES = [
   'Jalapeño Poppers',
-  "Deet's Place",
+  "Keet's Corner",
   'Chicken Wrap',
   'Grilled Chicken Sandwich',
   'Mac & Cheese',
@@ -22,8 +22,8 @@ async function findNames(query: string): Promise<string[]> {
 test.each([
   ['jalapeno', 'Jalapeño Poppers'],
   ['JALAPEÑO', 'Jalapeño Poppers'],
-  ['deets', "Deet's Place"],
-  ['Deet’s', "Deet's Place"],
+  ['keets', "Keet's Corner"],
+  ['Keet’s', "Keet's Corner"],
   ['wrap chicken', 'Chicken Wrap'],
   ['chiken wrap', 'Chicken Wrap'],
   ['chikcen wrap', 'Chicken Wrap'],

@@ -16,9 +16,9 @@ import {
 
 const SEARCH_LABEL = 'Search halls and food';
 
-/** At noon on Wednesday, The Commons is open and Deet's Place is closed. */
+/** At noon on Wednesday, The Commons is open and Keet's Corner is closed. */
 const TWO_HALLS = buildContent({
-  halls: [buildHall({ id: 'cafe', name: "Deet's Place", sortOrder: 0 }), buildHall()],
+  halls: [buildHall({ id: 'cafe', name: "Keet's Corner", sortOrder: 0 }), buildHall()],
   hoursRules: [...buildDailyRules(), ...buildDailyRules({ hallId: 'cafe', opens: '18:00', closes: '23:00' })],
   menuItems: [
     buildMenuItem({ id: 'soup', name: 'Chicken Soup', allergens: [] }),
@@ -48,7 +48,7 @@ describe('open status', () => {
     await launchApp({ content: TWO_HALLS });
 
     expect(screen.getByRole('button', { name: 'The Commons, Open, North Quad, 7 AM – 9 PM' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Deet's Place, Closed/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Keet's Corner, Closed/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'My diary' })).not.toHaveTextContent(/kcal/);
     await pressButton('My diary');
     expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('open status', () => {
 
     await pressControl('radio', 'Open now');
 
-    expect(listTexts(/^(The Commons|Deet's Place)$/)).toEqual(['The Commons']);
+    expect(listTexts(/^(The Commons|Keet's Corner)$/)).toEqual(['The Commons']);
   });
 });
 
@@ -138,8 +138,8 @@ describe('search', () => {
 
     for (const [query, expectedName] of [
       ['jalapeno', 'Jalapeño Poppers'],
-      ['deets', "Deet's Place"],
-      ['Deet’s', "Deet's Place"],
+      ['keets', "Keet's Corner"],
+      ['Keet’s', "Keet's Corner"],
       ['wrap chicken', 'Chicken Wrap'],
       ['chiken', 'Chicken Wrap'],
     ] as const) {
@@ -186,7 +186,7 @@ describe('search', () => {
     await enterText(SEARCH_LABEL, 'beets');
 
     expect(screen.getByText('Roasted Beets')).toBeOnTheScreen();
-    expect(screen.queryByText("Deet's Place")).not.toBeOnTheScreen();
+    expect(screen.queryByText("Keet's Corner")).not.toBeOnTheScreen();
   });
 
   test('Android’s back button clears the search', async () => {
@@ -203,7 +203,7 @@ describe('search', () => {
 
     await enterText(SEARCH_LABEL, 'satay');
 
-    expect(screen.getByText("Deet's Place · Closed")).toBeOnTheScreen();
+    expect(screen.getByText("Keet's Corner · Closed")).toBeOnTheScreen();
   });
 
   test('applies the allergen filter and counts what it hides', async () => {
@@ -223,7 +223,7 @@ describe('favorites', () => {
   test('lists a favorite hall first, even when it is closed', async () => {
     await addFavorite(new TestPhone({ content: TWO_HALLS }), '/halls/cafe');
 
-    expect(listTexts(/^(The Commons|Deet's Place)$/)).toEqual(["Deet's Place", 'The Commons']);
+    expect(listTexts(/^(The Commons|Keet's Corner)$/)).toEqual(["Keet's Corner", 'The Commons']);
   });
 
   test('shows where a favorite food is served today, also after a content update', async () => {

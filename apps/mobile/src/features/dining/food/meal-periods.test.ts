@@ -6,9 +6,9 @@ import { findCurrentMealLabel, listClosedVenues, listMealPeriods } from './meal-
 const DATE = '2026-12-02';
 
 test('orders the meals by the time of day', () => {
-  const meals = listMealPeriods(['Daily Items', 'Dinner', 'Breakfast', 'Lunch', 'Dinner'], [], DATE);
+  const meals = listMealPeriods(['All Day', 'Dinner', 'Breakfast', 'Lunch', 'Dinner'], [], DATE);
 
-  expect(meals.map((meal) => meal.label)).toEqual(['Breakfast', 'Lunch', 'Dinner', 'Daily Items']);
+  expect(meals.map((meal) => meal.label)).toEqual(['Breakfast', 'Lunch', 'Dinner', 'All Day']);
 });
 
 test.each([
@@ -18,8 +18,8 @@ test.each([
   [['Lunch', 'Dinner'], 8, 'Lunch'],
   [['Brunch', 'Dinner'], 12, 'Brunch'],
   [['Breakfast', 'Lunch/Dinner'], 19, 'Lunch/Dinner'],
-  [['Breakfast', 'Daily Items'], 8, 'Breakfast'],
-  [['Breakfast', 'Daily Items'], 12, 'Daily Items'],
+  [['Breakfast', 'All Day'], 8, 'Breakfast'],
+  [['Breakfast', 'All Day'], 12, 'All Day'],
   [['Dinner', 'Late Night'], 23, 'Late Night'],
   [[], 12, null],
 ])('among %j, hour %i selects %s', (labels, hour, expectedLabel) => {

@@ -34,7 +34,7 @@ function getSpan(periods: Period[]): Period | null {
 
 /**
  * Returns the menus' labels in the order of the day. A label's period is that of the hours rules with the same label,
- * else the usual time of the meals that it names ("Lunch/Dinner"), else the whole day ("Daily Items").
+ * else the usual time of the meals that it names ("Lunch/Dinner"), else the whole day ("All Day").
  */
 export function listMealPeriods(menuLabels: string[], rules: HoursRule[], date: string): MealPeriod[] {
   const labelHours = listLabelHours(rules, date);
