@@ -14,8 +14,6 @@ export function createTileRenderer(onError: (error: unknown) => void): TileRende
     env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
     idleTimeout: Infinity,
     stricterFIFO: true,
-    // The worker has its next tile at hand, instead of waiting for a busy main thread to send it.
-    concurrentTasksPerWorker: 8,
     // The canvas frees native memory in finalizers, which do not run while a worker blocks in Atomics.wait.
     atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
