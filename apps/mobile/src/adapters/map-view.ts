@@ -55,7 +55,7 @@ export interface MapViewProps extends MapOverlays {
   onReady: () => void;
   /** Reports a tap, also on a marker. */
   onPress?: (coordinates: Coordinates) => void;
-  /** The user is dragging the map. */
+  /** The user is dragging or pinching the map. */
   onPan?: () => void;
 }
 

@@ -2,7 +2,7 @@ import { MIN_MARKER_ZOOM } from '@campus-helper/core/geo/tiles';
 import type { Position } from '@campus-helper/core/geo/plane';
 import Constants from 'expo-constants';
 import { Fragment, memo, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Polygon, Polyline, UrlTile, type LatLng } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { BuildingMarker, MapOverlays, MapViewComponent, MapViewProps, TileLayer } from '../adapters/map-view';
@@ -111,43 +111,45 @@ function ReactNativeMapView(props: MapViewProps) {
   }
 
   return (
-    <NativeMapView
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      mapPadding={{ ...insets, left: 0, right: 0 }}
-      // Apple Maps lacks "none"; there, `shouldReplaceMapContent` hides the base map.
-      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      userInterfaceStyle={useColorSchemeName()}
-      minZoomLevel={zoomRange.min}
-      maxZoomLevel={zoomRange.max}
-      // The labels are part of the tiles, so they would turn and tilt with the map.
-      rotateEnabled={false}
-      pitchEnabled={false}
-      showsPointsOfInterests={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onMapReady={() => {
-        setIsReady(true);
-        props.onReady();
-      }}
-      onRegionChangeComplete={(region) => setAreDotsVisible(shouldShowDots(getRegionZoom(region, size.width)))}
-      onPanDrag={props.onPan}
-      onPress={reportPress}
-      onMarkerPress={reportPress}
-    >
-      {/* A UrlTile cannot unset its directory, and iOS draws overlays in the order of mounting, so all remount. */}
-      <Fragment key={JSON.stringify(tileLayers)}>
-        {tileLayers.map((layer, index) => (
-          <Tiles key={index} layer={layer} index={index} />
-        ))}
-        <Shapes footprint={props.footprint} routeLine={props.routeLine} straightLine={props.straightLine} />
-      </Fragment>
-      <BuildingDots buildings={props.buildings} isVisible={areDotsVisible} />
-      {start && <MapMarker kind="start" lat={start.lat} lon={start.lon} />}
-      {userPosition && <MapMarker kind="position" lat={userPosition.lat} lon={userPosition.lon} />}
-      {pin && <MapMarker kind="pin" lat={pin.lat} lon={pin.lon} />}
-    </NativeMapView>
+    // Apple Maps reports `onPanDrag` only while scrolling is disabled, so the touches are observed instead.
+    <View style={StyleSheet.absoluteFill} onTouchMove={props.onPan}>
+      <NativeMapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion}
+        mapPadding={{ ...insets, left: 0, right: 0 }}
+        // Apple Maps lacks "none"; there, `shouldReplaceMapContent` hides the base map.
+        mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+        userInterfaceStyle={useColorSchemeName()}
+        minZoomLevel={zoomRange.min}
+        maxZoomLevel={zoomRange.max}
+        // The labels are part of the tiles, so they would turn and tilt with the map.
+        rotateEnabled={false}
+        pitchEnabled={false}
+        showsPointsOfInterests={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => {
+          setIsReady(true);
+          props.onReady();
+        }}
+        onRegionChangeComplete={(region) => setAreDotsVisible(shouldShowDots(getRegionZoom(region, size.width)))}
+        onPress={reportPress}
+        onMarkerPress={reportPress}
+      >
+        {/* A UrlTile cannot unset its directory, and iOS draws overlays in the order of mounting, so all remount. */}
+        <Fragment key={JSON.stringify(tileLayers)}>
+          {tileLayers.map((layer, index) => (
+            <Tiles key={index} layer={layer} index={index} />
+          ))}
+          <Shapes footprint={props.footprint} routeLine={props.routeLine} straightLine={props.straightLine} />
+        </Fragment>
+        <BuildingDots buildings={props.buildings} isVisible={areDotsVisible} />
+        {start && <MapMarker kind="start" lat={start.lat} lon={start.lon} />}
+        {userPosition && <MapMarker kind="position" lat={userPosition.lat} lon={userPosition.lon} />}
+        {pin && <MapMarker kind="pin" lat={pin.lat} lon={pin.lon} />}
+      </NativeMapView>
+    </View>
   );
 }
 

@@ -21,7 +21,7 @@ export function Notice({ icon, tone = 'neutral', action, children }: NoticeProps
   const { className, color } = TONES[tone];
   return (
     <View className={`min-h-11 flex-row flex-wrap content-center items-center justify-end rounded-field ${className}`}>
-      <View className="min-w-44 flex-1 flex-row items-center gap-2.5 px-3.5 py-2.5">
+      <View className="min-w-[64%] flex-1 flex-row items-center gap-2.5 px-3.5 py-2.5">
         <Icon icon={icon} color={color} size={18} />
         <Text variant="secondary" color={color} className="flex-1">
           {children}

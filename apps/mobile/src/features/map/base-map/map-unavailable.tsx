@@ -8,8 +8,8 @@ import { Text } from '../../../ui/text';
 export function MapUnavailable({ insets, onRetry }: { insets: MapInsets; onRetry: (() => void) | null }) {
   return (
     <View className="absolute inset-x-0" style={insets}>
-      <ScrollView contentContainerClassName="grow items-center justify-center px-8 py-4">
-        <View className="size-16 items-center justify-center rounded-full bg-accentSurface">
+      <ScrollView contentContainerClassName="grow items-center justify-center px-8 py-1">
+        <View className="size-14 items-center justify-center rounded-full bg-accentSurface">
           <Icon icon={MapPinOff} color="accent" size={28} strokeWidth={1.75} />
         </View>
         <Text variant="title" role="heading" className="mt-3 text-center">
