@@ -282,6 +282,16 @@ describe('custom food', () => {
     expect(screen.getByLabelText('Sodium')).toHaveDisplayValue('900');
   });
 
+  test('scales the other nutrients of a copied item to corrected calories', async () => {
+    const phone = await launchWithDiary({ url: '/custom-food?copyItemId=wrap' });
+    await enterText('Calories per serving', '150');
+
+    await pressButton('Scale');
+    await pressButton('Add to diary');
+
+    expect((await readStoredDiary(phone)).entries).toMatchObject([{ calories: 150, proteinG: 10, sodiumMg: 300 }]);
+  });
+
   test.each([
     { confirmsDiscard: false, expectedPathname: '/custom-food' },
     { confirmsDiscard: true, expectedPathname: '/diary' },

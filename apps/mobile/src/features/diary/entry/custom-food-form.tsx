@@ -1,4 +1,5 @@
 import { revalidateLogic, useStore } from '@tanstack/react-form';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppForm, useFieldFocus } from '../../../components/app-form';
@@ -6,29 +7,15 @@ import { EntryControls } from '../../../components/entry-controls';
 import { useDiscardGuard } from '../../../components/use-discard-guard';
 import type { FoodSnapshot } from '../../../data/diary/entry';
 import { customFoodFormSchema, formatFieldAmount } from '../../../data/diary/form-schemas';
-import { MACRONUTRIENTS } from '../../../data/diary/macronutrients';
 import { isSameChoice, type PortionChoice } from '../../../data/diary/portion-choice';
 import { Button } from '../../../ui/button';
 import { NavigationBar } from '../../../ui/headers';
+import { Notice } from '../../../ui/notice';
 import { Screen, ScrollBody } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { MINOR_NUTRIENTS } from '../entry-text';
+import { formatFoodFields, getScaleFactor, OPTIONAL_FIELDS } from './food-fields';
 
 const FIELD_NAMES = customFoodFormSchema.keyof().options;
-const OPTIONAL_FIELDS = [...MACRONUTRIENTS.map(({ key, label }) => ({ key, label, unit: 'g' })), ...MINOR_NUTRIENTS];
-
-function formatFoodFields(food: Partial<FoodSnapshot>) {
-  return {
-    name: food.name ?? '',
-    calories: formatFieldAmount(food.calories),
-    proteinG: formatFieldAmount(food.proteinG),
-    carbsG: formatFieldAmount(food.carbsG),
-    fatG: formatFieldAmount(food.fatG),
-    sugarG: formatFieldAmount(food.sugarG),
-    satFatG: formatFieldAmount(food.satFatG),
-    sodiumMg: formatFieldAmount(food.sodiumMg),
-  };
-}
 
 interface CustomFoodFormProps {
   title: string;
@@ -57,6 +44,14 @@ export function CustomFoodForm(props: CustomFoodFormProps) {
   });
   const hasTypedChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const closeScreen: () => void = useDiscardGuard(hasTypedChanges || !isSameChoice(choice, initialChoice));
+  const scaleFactor = useStore(form.store, (state) => getScaleFactor(initialFood, state.values));
+
+  function scaleNutrients(factor: number): void {
+    for (const { key } of OPTIONAL_FIELDS) {
+      const amount = initialFood[key];
+      if (amount) form.setFieldValue(key, formatFieldAmount(amount * factor));
+    }
+  }
 
   return (
     <Screen footer={<Button label={submitLabel} onPress={() => void form.handleSubmit()} />}>
@@ -68,6 +63,11 @@ export function CustomFoodForm(props: CustomFoodFormProps) {
         <form.AppField name="calories">
           {(field) => <field.AmountField label="Calories per serving" unit="kcal" {...getFocusProps('calories')} />}
         </form.AppField>
+        {scaleFactor !== null && (
+          <Notice icon={Scale} action={{ label: 'Scale', onPress: () => scaleNutrients(scaleFactor) }}>
+            Scale the other nutrients to match?
+          </Notice>
+        )}
         <View className="pt-1">
           <EntryControls choice={choice} onChange={setChoice} />
         </View>
