@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen, within } from 'expo-router/testing-library';
 import { launchWithDiary, readStoredDiary } from '../../../../../test/app/diary-actions';
-import { advanceTime, TestPhone } from '../../../../../test/app/test-phone';
+import { TestPhone } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl } from '../../../../../test/app/user-actions';
 import { buildContent, buildMenuItem } from '../../../../../test/builders/content';
 import { buildEntry } from '../../../../../test/builders/diary';
@@ -112,15 +112,31 @@ describe('the picker', () => {
   });
 });
 
-test('copies an earlier meal with its servings, and returns to the diary', async () => {
-  await launchWithDiary({ entries: [WRAP, LATTE] });
-  await pressButton('Add to dinner');
-  await pressButton('Copy a meal');
+describe('copying a meal', () => {
+  async function copyLunchToDinner(): Promise<TestPhone> {
+    const phone = await launchWithDiary({ entries: [WRAP, LATTE] });
+    await pressButton('Add to dinner');
+    await pressButton('Copy a meal');
+    await pressButton(/^Lunch, Yesterday/);
+    return phone;
+  }
 
-  await pressButton(/^Lunch, Yesterday/);
-  await advanceTime();
+  test('keeps the servings, and returns to the diary', async () => {
+    await copyLunchToDinner();
 
-  expect(within(screen.getByTestId('meal-dinner')).getByText('865 kcal')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('meal-dinner')).getByText('865 kcal')).toBeOnTheScreen();
+  });
+
+  test('keeps the order of the copies when one is deleted and restored', async () => {
+    const phone = await copyLunchToDinner();
+    const diary = await readStoredDiary(phone);
+    await pressButton(/^Chicken Wrap/);
+    await pressButton('Delete entry');
+
+    await pressButton('Undo');
+
+    expect(await readStoredDiary(phone)).toEqual(diary);
+  });
 });
 
 describe('trends', () => {

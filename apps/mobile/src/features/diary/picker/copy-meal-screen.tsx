@@ -87,8 +87,9 @@ export function CopyMealScreen({ choice }: { choice: PortionChoice }) {
 
   async function copyMeal(entries: DiaryEntry[]): Promise<void> {
     const portion = resolvePortion(choice, clock);
-    const copies = entries.map((entry) =>
-      createEntry(entry, { ...portion, servings: entry.servings }, clock.getTimeMs()),
+    // Distinct times keep the copies in order, also after one is deleted and restored.
+    const copies = entries.map((entry, index) =>
+      createEntry(entry, { ...portion, servings: entry.servings }, clock.getTimeMs() + index),
     );
     // Closes the picker too, so that the diary shows the result.
     if (await logEntries(copies, formatCount(copies.length, 'item'))) router.dismiss(2);
