@@ -2,9 +2,11 @@ import type { Locator, Page } from 'playwright-core';
 
 /** Chooses a file for "Restore from backup" on the open Settings screen. */
 export async function restoreBackupText(page: Page, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore from backup' }).click();
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Restore from backup' }).click(),
+  ]);
+  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
 
 export async function swipeRowLeft(page: Page, row: Locator): Promise<void> {

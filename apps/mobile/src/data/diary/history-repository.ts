@@ -20,7 +20,7 @@ export interface FoodHistory {
   custom: DiaryEntry[];
 }
 
-const lastLoggedAtMs = max(diaryEntries.createdAtMs);
+const lastLoggedAtMs = max(diaryEntries.createdAtMs).mapWith(Number);
 
 /** Counts only days that have entries, so that a break between terms does not empty the lists. */
 function isOnLastLoggedDays({ orm }: UserDatabase, dateCondition?: SQL): SQL {
@@ -36,23 +36,21 @@ function isOnLastLoggedDays({ orm }: UserDatabase, dateCondition?: SQL): SQL {
 /** Groups as `getFoodKey` does. Beside max(), SQLite takes the other columns from the row that has the maximum. */
 function selectFoods({ orm }: UserDatabase, condition?: SQL) {
   return orm
-    .select({ entry: getTableColumns(diaryEntries), lastLoggedAtMs })
+    .select({ ...getTableColumns(diaryEntries), createdAtMs: lastLoggedAtMs })
     .from(diaryEntries)
     .where(condition)
     .groupBy(diaryEntries.itemId, sql`iif(${diaryEntries.itemId} IS NULL, lower(${diaryEntries.name}), NULL)`);
 }
 
 async function readRecentFoods(database: UserDatabase, limit: number, condition?: SQL): Promise<DiaryEntry[]> {
-  const rows = await selectFoods(database, condition).orderBy(desc(lastLoggedAtMs)).limit(limit);
-  return rows.map((row) => row.entry);
+  return selectFoods(database, condition).orderBy(desc(lastLoggedAtMs)).limit(limit);
 }
 
 async function readFrequentFoods(database: UserDatabase, today: string): Promise<DiaryEntry[]> {
-  const rows = await selectFoods(database, gte(diaryEntries.date, addDays(today, -FREQUENT_DAY_COUNT)))
+  return selectFoods(database, gte(diaryEntries.date, addDays(today, -FREQUENT_DAY_COUNT)))
     .having(gte(count(), 2))
     .orderBy(desc(count()), desc(lastLoggedAtMs))
     .limit(FOOD_LIMIT);
-  return rows.map((row) => row.entry);
 }
 
 export async function readFoodHistory(database: UserDatabase, meal: Meal, today: string): Promise<FoodHistory> {
