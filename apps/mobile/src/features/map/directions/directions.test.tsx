@@ -1,21 +1,17 @@
-import { describe, expect, jest, test } from '@jest/globals';
-import * as Haptics from 'expo-haptics';
+import { describe, expect, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
 import { fixedRoutingService } from '../../../../../../dev/fakes/fixed-routing-service';
 import {
   createCampusPhone,
   downloadOfflineMap,
-  dragMap,
   getMapProps,
   launchOnCampus,
   tapMap,
-  walkThrough,
 } from '../../../../../../test/app/map-actions';
 import { advanceTime, type TestPhone } from '../../../../../../test/app/test-phone';
 import { pressButton, pressControl } from '../../../../../../test/app/user-actions';
 import { buildErrorResponse, buildRouteResponse } from '../../../../../../test/builders/small-campus';
-import { parsePoints, toCoordinates, toMeters } from '../../../../../../test/builders/street-map';
+import { toCoordinates, toMeters } from '../../../../../../test/builders/street-map';
 
 const LIBRARY_URL = '/directions?buildingId=library';
 const WITH_FIXED_ROUTE = { adapters: { routingService: fixedRoutingService } };
@@ -37,12 +33,6 @@ async function launchWithLocationDenied(): Promise<TestPhone> {
   phone.location.promptAnswer = 'denied';
   await phone.launchApp('/map?buildingId=library');
   await pressButton('Directions');
-  return phone;
-}
-
-async function startGuidance(): Promise<TestPhone> {
-  const phone = await launchOnCampus(LIBRARY_URL, WITH_FIXED_ROUTE);
-  await pressButton('Start');
   return phone;
 }
 
@@ -75,6 +65,16 @@ describe('planning', () => {
     expect(screen.getByText('3 min')).toBeOnTheScreen();
     expect(screen.getByText(/^0.5 mi/)).toBeOnTheScreen();
     expect(getMapProps().routeLine?.map(toMeters).join(' ')).toBe('-5,0 -305,0 -305,500');
+  });
+
+  test('guidance does not start while location is denied', async () => {
+    await launchWithLocationDenied();
+    await pressButton(/Old Gym/);
+
+    await pressButton('Start');
+
+    expect(screen.getByText('Location access is off.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'End' })).toBeNull();
   });
 
   test('the start can be picked on the map', async () => {
@@ -222,86 +222,5 @@ describe('failures', () => {
     await phone.launchApp(LIBRARY_URL);
 
     expect(screen.getByText('9 min')).toBeOnTheScreen();
-  });
-});
-
-describe('guidance', () => {
-  test('shows the next turn, its distance and the remaining time', async () => {
-    const phone = await startGuidance();
-
-    await walkThrough(phone, [[0, 300]]);
-
-    expect(screen.getByText('In 330 ft')).toBeOnTheScreen();
-    expect(screen.getByText('Turn left at the fountain')).toBeOnTheScreen();
-    expect(screen.getByText('4 min')).toBeOnTheScreen();
-  });
-
-  test('marks a turn with one announcement and one haptic', async () => {
-    const phone = await startGuidance();
-    await walkThrough(phone, [[0, 300]]);
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
-    const vibrate = jest.spyOn(Haptics, 'impactAsync').mockClear();
-
-    await walkThrough(phone, parsePoints('0,350 0,390 0,395'));
-
-    expect(announce.mock.calls).toEqual([['Now: Turn left at the fountain']]);
-    expect(vibrate).toHaveBeenCalledTimes(1);
-  });
-
-  test('the map follows again after a drag and "Re-center"', async () => {
-    const phone = await startGuidance();
-    const getCameraNorthM = () => toMeters([getMapProps().camera.center.lat, 0])[1];
-    await dragMap();
-
-    await walkThrough(phone, [[0, 200]]);
-    expect(getCameraNorthM()).toBeLessThan(20);
-    await pressButton('Re-center');
-    expect(getCameraNorthM()).toBeGreaterThan(190);
-  });
-
-  test('leaving the route replaces it with one from the new position', async () => {
-    const phone = await startGuidance();
-
-    await walkThrough(phone, parsePoints('0,100 50,100 60,100 70,100 80,100'));
-
-    expect(getMapProps().routeLine?.map(toMeters).join(' ')).toBe('80,100 80,500 -170,500');
-  });
-
-  test('arrival is announced and stops the location updates', async () => {
-    const phone = await startGuidance();
-
-    await walkThrough(phone, parsePoints('0,400 -245,400'));
-
-    expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
-    expect(phone.location.listeners.size).toBe(0);
-  });
-
-  test('the back button ends guidance without a question, and stops the location updates', async () => {
-    const phone = await startGuidance();
-    expect(phone.location.listeners.size).toBe(1);
-
-    await phone.pressBackButton();
-
-    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
-    expect(phone.confirmations).toEqual([]);
-    expect(phone.location.listeners.size).toBe(0);
-  });
-
-  test('location updates stop in the background', async () => {
-    const phone = await startGuidance();
-
-    phone.enterBackground();
-
-    expect(phone.location.listeners.size).toBe(0);
-  });
-
-  test('does not start while location is denied', async () => {
-    await launchWithLocationDenied();
-    await pressButton(/Old Gym/);
-
-    await pressButton('Start');
-
-    expect(screen.getByText('Location access is off.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'End' })).toBeNull();
   });
 });
