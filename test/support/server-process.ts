@@ -2,6 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../../apps/server/src/config';
+import manifest from '../../package.json' with { type: 'json' };
 import { createBackendEnvironment, REPOSITORY_ROOT, type BackendOptions } from './backend-environment';
 import type { Backend } from './start-backend';
 
@@ -19,9 +20,13 @@ export interface ServerProcess {
 }
 
 /** Runs a TypeScript file in a child process, and waits until it prints "listening at URL", as Fastify's log does. */
-export async function startServerProcess(entryPath: string, variables: Environment = {}): Promise<ServerProcess> {
+export function startServerProcess(entryPath: string, variables: Environment = {}): Promise<ServerProcess> {
+  return startNodeProcess(['--import', 'tsx', entryPath], variables);
+}
+
+async function startNodeProcess(nodeArguments: string[], variables: Environment): Promise<ServerProcess> {
   const startTime = performance.now();
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], { cwd: REPOSITORY_ROOT, env: variables });
+  const child = spawn(process.execPath, nodeArguments, { cwd: REPOSITORY_ROOT, env: variables });
   const closed = once(child, 'close');
   const outputLines: string[] = [];
 
@@ -34,7 +39,7 @@ export async function startServerProcess(entryPath: string, variables: Environme
       });
     }
     child.on('close', (status) => {
-      reject(new Error(`${entryPath} exited with status ${status}:\n${outputLines.join('\n')}`));
+      reject(new Error(`${nodeArguments.at(-1)} exited with status ${status}:\n${outputLines.join('\n')}`));
     });
   });
 
@@ -51,14 +56,20 @@ export async function startServerProcess(entryPath: string, variables: Environme
   };
 }
 
-/** Starts the production entry point in a child process, on a free loopback port and a temporary copy of a campus. */
+/** Without npm in between, signals and memory readings reach the backend's own process. */
+function getNodeArguments(scriptName: 'prestart' | 'start'): string[] {
+  return manifest.scripts[scriptName].split(' ').slice(1);
+}
+
+/** Does what `npm start` does, on a free loopback port and a temporary copy of a campus. */
 export async function startBackendProcess(options: BackendOptions = {}): Promise<Backend & ServerProcess> {
   const { variables, dispose, ...campus } = await createBackendEnvironment({
     ...options,
     variables: { LOG_LEVEL: 'info', ...options.variables },
   });
   try {
-    const server = await startServerProcess('apps/server/src/main.ts', variables);
+    execFileSync(process.execPath, getNodeArguments('prestart'), { cwd: REPOSITORY_ROOT });
+    const server = await startNodeProcess(getNodeArguments('start'), variables);
     return { ...campus, ...server, stop: () => server.terminate().then(dispose) };
   } catch (error) {
     await dispose();

@@ -3,7 +3,12 @@ import { createServer } from 'node:http';
 import { connect, type AddressInfo } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildContent, buildMenuItem } from '../../../test/builders/content';
-import type { BackendOptions } from '../../../test/support/backend-environment';
+import { buildRssFeed, buildRssItem, startRssMock } from '../../../test/mock-providers/rss-mock';
+import {
+  readCampusContent,
+  SAMPLE_CAMPUS_DIRECTORY,
+  type BackendOptions,
+} from '../../../test/support/backend-environment';
 import { startBackendProcess } from '../../../test/support/server-process';
 
 async function startProcess(options?: BackendOptions) {
@@ -22,6 +27,31 @@ test('a content file with errors stops the start with the list of them', async (
   const content = buildContent({ menuItems: [buildMenuItem({ hallId: 'd3' })] });
 
   await expect(startProcess({ content })).rejects.toThrow(/status 1:.*menuItems\[0\]\.hallId: no hall has id "d3"$/s);
+});
+
+test('the build serves a tile from its worker', async () => {
+  const backend = await startProcess();
+
+  const response = await fetch(`${backend.url}/v1/map/any/tiles/light/15/0/0.png`);
+
+  expect([response.status, response.headers.get('content-type')]).toEqual([200, 'image/png']);
+});
+
+test('the build loads the feed parser on first use', async () => {
+  const rss = await startRssMock();
+  onTestFinished(rss.close);
+  const feedUrl = rss.publishFeed(
+    '/news',
+    buildRssFeed([buildRssItem({ title: 'Snow day', pubDate: new Date().toUTCString() })]),
+  );
+  const feedAccounts = [{ handle: 'news', displayName: 'News', feedUrl }];
+  const backend = await startProcess({
+    content: { ...(await readCampusContent(SAMPLE_CAMPUS_DIRECTORY)), feedAccounts },
+  });
+
+  const response = await fetch(`${backend.url}/v1/feed`);
+
+  expect(await response.json()).toMatchObject({ posts: [{ title: 'Snow day' }] });
 });
 
 test('SIGTERM lets a request in flight finish, then exits with 0', async () => {

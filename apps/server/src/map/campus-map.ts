@@ -69,9 +69,7 @@ export async function buildCampusMap(
 
 /** A worker keeps requests flowing during a rebuild, and its exit frees the memory of the parsed map file. */
 async function buildMapDataInWorker(source: MapSource): Promise<MapData> {
-  const pool = createWorkerPool<MapSource, MapData>(new URL('./map-build-worker.ts', import.meta.url), {
-    resourceLimits: { maxYoungGenerationSizeMb: 24 },
-  });
+  const pool = createWorkerPool<MapSource, MapData>('map/map-build-worker');
   try {
     return await pool.run(source);
   } finally {
