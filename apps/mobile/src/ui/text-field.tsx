@@ -26,7 +26,7 @@ export function TextField({ label, unit, error, className = '', onFocus, onBlur,
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? unit}
-          className="min-h-12 min-w-0 flex-1 py-0 pl-3.5 pr-1 font-regular text-input text-text"
+          className={`min-h-12 min-w-0 flex-1 py-0 pl-3.5 font-regular text-input text-text ${unit ? 'pr-1' : 'pr-3.5'}`}
           placeholderTextColor={colors.textSecondary}
           onFocus={(event) => {
             setIsFocused(true);
