@@ -7,7 +7,7 @@ import { CONTENT_FILE_NAME, loadContentFile } from './content-file';
 
 const MAX_STATUS_ERROR_COUNT = 20;
 
-export interface ContentStatus {
+interface ContentStatus {
   version: number;
   /** Why the file on disk is not the one being served, with its first errors. */
   rejection: { errorCount: number; errors: string[] } | null;

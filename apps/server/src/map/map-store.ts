@@ -9,7 +9,7 @@ import { buildCampusMap, type CampusMap } from './campus-map';
 import { MAP_FILE_NAMES, readMapFile, type MapFile } from './load-osm';
 import type { MapSource } from './map-build-worker';
 
-export interface MapStatus {
+interface MapStatus {
   mapVersion: string;
   /** Why the files on disk are not the ones being served, or null. */
   rejection: string | null;

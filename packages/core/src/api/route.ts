@@ -3,7 +3,7 @@ import { latitudeSchema, longitudeSchema, type Coordinates } from '../geo/coordi
 
 export const TRAVEL_MODES = ['walk', 'bike'] as const;
 
-export const MANEUVERS = [
+const MANEUVERS = [
   'depart',
   'straight',
   'slight-left',

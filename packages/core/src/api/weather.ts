@@ -10,7 +10,7 @@ export const FORECAST_DAY_COUNT = 7;
 export const FORECAST_HOUR_COUNT = 24;
 
 /** Independent of the provider and of the time of day; `isDaylight` selects the sun or the moon. */
-export const WEATHER_ICON_CODES = [
+const WEATHER_ICON_CODES = [
   'clear',
   'partly-cloudy',
   'cloudy',
@@ -99,7 +99,6 @@ export const weatherSnapshotSchema = z.object({
 });
 
 export type WeatherIconCode = (typeof WEATHER_ICON_CODES)[number];
-export type AlertSeverity = (typeof ALERT_SEVERITIES)[number];
 export type WeatherHour = z.infer<typeof weatherHourSchema>;
 export type WeatherDay = z.infer<typeof weatherDaySchema>;
 export type WeatherAlert = z.infer<typeof weatherAlertSchema>;

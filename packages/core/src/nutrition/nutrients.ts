@@ -5,7 +5,7 @@ export type NutrientKey = (typeof NUTRIENT_KEYS)[number];
 /** Amounts in one serving. `null` is an unknown amount, which is not the same as 0. */
 export type Nutrients = Record<NutrientKey, number | null>;
 
-export const MAX_PLAUSIBLE_CALORIES = 2000;
+const MAX_PLAUSIBLE_CALORIES = 2000;
 
 export function hasImplausibleCalories({ calories }: Partial<Nutrients>): boolean {
   return calories != null && calories > MAX_PLAUSIBLE_CALORIES;
