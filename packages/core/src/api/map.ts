@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boundsSchema, latitudeSchema, longitudeSchema } from '../geo/coordinates';
+import { boundsSchema, latitudeSchema, longitudeSchema } from '../geo/coordinate-schemas';
 import { listTiles, type TileCoordinates } from '../geo/tiles';
 
 export const MAP_INFO_PATH = '/v1/map';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema, type Coordinates } from '../geo/coordinates';
+import { latitudeSchema, longitudeSchema } from '../geo/coordinate-schemas';
+import type { Coordinates } from '../geo/coordinates';
 
 export const TRAVEL_MODES = ['walk', 'bike'] as const;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boundsSchema, latitudeSchema, longitudeSchema } from '../geo/coordinates';
+import { boundsSchema, latitudeSchema, longitudeSchema } from '../geo/coordinate-schemas';
 
 export const ALLERGENS = [
   'milk',

@@ -1,19 +1,12 @@
-import { z } from 'zod';
-
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
-
-export const boundsSchema = z.object({
-  south: latitudeSchema,
-  west: longitudeSchema,
-  north: latitudeSchema,
-  east: longitudeSchema,
-});
-
-export type Bounds = z.infer<typeof boundsSchema>;
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
 
 export interface Coordinates {
   lat: number;

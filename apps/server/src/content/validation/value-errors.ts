@@ -1,4 +1,5 @@
-import { boundsSchema, isInsideBounds } from '@campus-helper/core/geo/coordinates';
+import { boundsSchema } from '@campus-helper/core/geo/coordinate-schemas';
+import { isInsideBounds } from '@campus-helper/core/geo/coordinates';
 import { matchesAnyDate } from '@campus-helper/core/hours/schedule';
 import { isShortCode, parsePhoneNumber } from '@campus-helper/core/phone/phone-number';
 import { IANAZone } from 'luxon';
