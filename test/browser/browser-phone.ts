@@ -23,7 +23,6 @@ export interface BrowserPhoneOptions {
   time: string;
   timeZone: string;
   width?: keyof typeof SCREENS;
-  colorScheme?: 'light' | 'dark';
   settings?: Partial<PreviewSettings>;
 }
 
@@ -49,7 +48,7 @@ export function launchBrowser(): Promise<Browser> {
 
 /** Opens a blank page with empty storage. `page.goto('/diary')` then launches the app. Dialogs are accepted. */
 export async function openBrowserPhone(browser: Browser, options: BrowserPhoneOptions): Promise<Page> {
-  const { previewUrl, apiUrl, time, timeZone, width = 390, colorScheme = 'light' } = options;
+  const { previewUrl, apiUrl, time, timeZone, width = 390 } = options;
   const clockOffsetMs = DateTime.fromISO(time, { zone: timeZone }).diffNow().toMillis();
   const settings = JSON.stringify({ apiUrl, clockOffsetMs, timeZone, ...options.settings });
   const context = await browser.newContext({
@@ -58,7 +57,6 @@ export async function openBrowserPhone(browser: Browser, options: BrowserPhoneOp
     deviceScaleFactor: 2,
     hasTouch: true,
     reducedMotion: 'reduce',
-    colorScheme,
     storageState: {
       cookies: [],
       origins: [{ origin: previewUrl, localStorage: [{ name: PREVIEW_SETTINGS_KEY, value: settings }] }],
