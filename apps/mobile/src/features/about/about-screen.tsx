@@ -40,7 +40,7 @@ function useContentNote(): Note {
   if (!overview) return { title: 'Not downloaded yet', text: 'Connect once to load campus data.' };
 
   const publishedDate = toZonedTime(Date.parse(overview.meta.publishedAt), timeZone).toFormat('MMMM d, yyyy');
-  const checkText = lastCheck ? ` Last checked ${formatPastTime(lastCheck.fetchedAtMs, today, timeZone)}.` : '';
+  const checkText = lastCheck ? `\nLast checked ${formatPastTime(lastCheck.fetchedAtMs, today, timeZone)}.` : '';
   return { title: overview.campus.name, text: `Published ${publishedDate}.${checkText}` };
 }
 
@@ -50,7 +50,7 @@ export function AboutScreen() {
   return (
     <Screen>
       <NavigationBar title="About" />
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         <View className="items-center pt-2">
           <Image source={appIcon} alt="" aria-hidden style={ICON_STYLE} />
           <Text variant="title" className="mt-3">

@@ -1,7 +1,7 @@
 import type { WeatherDay } from '@campus-helper/core/api/weather';
 import { countDaysBetween } from '@campus-helper/core/time/iso-date';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../../format/dates';
 import { describePrecipitation, formatPercentage, formatTemperature, type TempUnit } from './measurements';
 import { SKY_DIVIDER_COLOR, TEMPERATURE_TRACK_COLOR } from './sky-colors';
@@ -10,6 +10,10 @@ import { getRangeFraction, getTemperatureColor, getTemperatureRange, type Temper
 import { WeatherIcon } from './weather-icon';
 
 const BAR_HEIGHT = 5;
+
+/** A condition up to this length fits under the day's name, beside the numbers. A longer one takes the row's width. */
+const MAX_SHORT_CONDITION_LENGTH = 14;
+const MIN_WIDTH_FOR_SHORT_CONDITIONS = 375;
 
 /** A cached forecast starts with yesterday after midnight. */
 function formatDayName(date: string, today: string, weekdayPattern: 'EEE' | 'EEEE'): string {
@@ -45,9 +49,10 @@ interface DayRowProps {
   today: string;
   unit: TempUnit;
   weekRange: TemperatureRange | null;
+  isConditionUnderName: boolean;
 }
 
-function DayRow({ day, today, unit, weekRange }: DayRowProps) {
+function DayRow({ day, today, unit, weekRange, isConditionUnderName }: DayRowProps) {
   const high = formatTemperature(day.highC, unit);
   const low = formatTemperature(day.lowC, unit);
   const sentence = [
@@ -57,12 +62,20 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
     day.lowC !== null && `low ${low}`,
     describePrecipitation(day.precipPct),
   ];
+  const condition = day.condition ? (
+    <SkyText variant="caption" color="secondary">
+      {day.condition}
+    </SkyText>
+  ) : null;
   return (
     <View accessible role="group" aria-label={sentence.filter(Boolean).join(', ')} className="py-1 pr-3.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-        <SkyText variant="secondary" weight="semibold" className="grow">
-          {formatDayName(day.date, today, 'EEE')}
-        </SkyText>
+        <View className="grow">
+          <SkyText variant="secondary" weight="semibold">
+            {formatDayName(day.date, today, 'EEE')}
+          </SkyText>
+          {isConditionUnderName && condition}
+        </View>
         <View className="min-w-16 flex-row items-center gap-1.5">
           <WeatherIcon name={day.iconCode} size={20} />
           <SkyText variant="caption" weight="medium" color="precipitation" isScaleLimited>
@@ -79,22 +92,28 @@ function DayRow({ day, today, unit, weekRange }: DayRowProps) {
           </SkyText>
         </View>
       </View>
-      {day.condition ? (
-        <SkyText variant="caption" color="secondary">
-          {day.condition}
-        </SkyText>
-      ) : null}
+      {!isConditionUnderName && condition}
     </View>
   );
 }
 
 export function DailyForecast({ days, today, unit }: { days: WeatherDay[]; today: string; unit: TempUnit }) {
   const weekRange = getTemperatureRange(days);
+  const { width, fontScale } = useWindowDimensions();
+  const isConditionUnderName =
+    width / fontScale >= MIN_WIDTH_FOR_SHORT_CONDITIONS &&
+    days.every((day) => (day.condition?.length ?? 0) <= MAX_SHORT_CONDITION_LENGTH);
   return (
     <SkyPanel className="py-0.5 pl-3.5">
       {days.map((day, index) => (
         <View key={day.date} style={index > 0 && { borderTopWidth: 1, borderColor: SKY_DIVIDER_COLOR }}>
-          <DayRow day={day} today={today} unit={unit} weekRange={weekRange} />
+          <DayRow
+            day={day}
+            today={today}
+            unit={unit}
+            weekRange={weekRange}
+            isConditionUnderName={isConditionUnderName}
+          />
         </View>
       ))}
     </SkyPanel>
