@@ -3,7 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
-  configPath: './tailwind.config.js',
+  configPath: `${__dirname}/tailwind.config.js`,
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

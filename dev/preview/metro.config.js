@@ -8,7 +8,7 @@ config.watchFolders.push(`${__dirname}/../fakes`);
 
 module.exports = withNativeWind(config, {
   input: './global.css',
-  configPath: './tailwind.config.js',
+  configPath: `${__dirname}/tailwind.config.js`,
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

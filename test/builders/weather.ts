@@ -2,7 +2,7 @@ import type { WeatherAlert, WeatherDay, WeatherHour, WeatherSnapshot } from '@ca
 import { HOUR_MS } from '@campus-helper/core/time/durations';
 import { listDates } from '@campus-helper/core/time/iso-date';
 
-export function buildWeatherHour(overrides: Partial<WeatherHour> = {}): WeatherHour {
+function buildWeatherHour(overrides: Partial<WeatherHour> = {}): WeatherHour {
   return {
     startsAt: '2026-12-02T18:00:00.000Z',
     tempC: 8,
