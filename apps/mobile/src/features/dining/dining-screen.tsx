@@ -4,7 +4,6 @@ import { useHallStates } from './hours/use-hall-states';
 import { DiaryButton } from './list/diary-button';
 import { DiningTitle } from './list/dining-header';
 import { DiningList } from './list/dining-list';
-import { StorageNotice } from './list/dining-notices';
 
 export function DiningScreen() {
   const hallStates = useHallStates();
@@ -17,7 +16,6 @@ export function DiningScreen() {
           <DiningTitle />
           {hallStates === null && (
             <>
-              <StorageNotice />
               <DiaryButton />
               <ContentPlaceholder />
             </>
