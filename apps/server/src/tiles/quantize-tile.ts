@@ -23,18 +23,13 @@ export function quantizeTile(pixels: Uint8Array | Uint8ClampedArray, theme: MapT
     const color = pixelView.getUint32(pixelIndex * 4) >>> 8;
     // Most pixels repeat the previous one and need no lookup.
     if (color !== previousColor) {
-      paletteIndex = paletteIndexByColor.get(color) ?? addColor(color);
+      paletteIndex = paletteIndexByColor.get(color) ?? findOrAddEntry(palette, splitChannels(color));
+      paletteIndexByColor.set(color, paletteIndex);
       previousColor = color;
     }
     paletteIndexes[pixelIndex] = paletteIndex;
   }
   return { palette, paletteIndexes };
-
-  function addColor(color: number): number {
-    const index = findOrAddEntry(palette, splitChannels(color));
-    paletteIndexByColor.set(color, index);
-    return index;
-  }
 }
 
 /** Returns the index of the entry nearest to `color`, after adding `color` if none is near and there is room. */

@@ -2,7 +2,7 @@ import type { ThemedTile } from '@campus-helper/core/api/map';
 import { createCanvas } from '@napi-rs/canvas';
 import RBush from 'rbush';
 import type { AreaFeature, LineFeature } from '../map/map-features';
-import { doBoxesIntersect, getBoundingBox, scaleBox, type Box, type Point } from '../map/plane-geometry';
+import { getBoundingBox, scaleBox, type Box, type Point } from '../map/plane-geometry';
 import { loadFonts } from './fonts';
 import type { Label } from './label';
 import { layOutLabels } from './label-layout';
@@ -24,13 +24,16 @@ import {
 const TILE_MARGIN = 20;
 const HALO_WIDTH = 2.5;
 
+/** Has an item for each text run. */
+type LabelIndex = RBush<Box & { label: Label; order: number }>;
+
 export class TilePainter {
   // One canvas serves all tiles: the garbage collector does not see a canvas's native memory.
   private readonly context = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX).getContext('2d');
   private readonly measureText = loadFonts();
   private readonly areaIndex = new RBush<Box & { area: AreaFeature; order: number }>();
   private readonly lineIndex = new RBush<Box & { line: LineFeature }>();
-  private readonly labelsByZoom = new Map<number, Label[]>();
+  private readonly labelIndexesByZoom = new Map<number, LabelIndex>();
 
   constructor(private readonly scene: MapScene) {
     const areas = scene.areas.toSorted((first, second) => second.size - first.size);
@@ -62,12 +65,19 @@ export class TilePainter {
     return context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX).data;
   }
 
-  /** Lists the labels that reach into the tile. */
+  /** Lists the labels that reach into the tile, in the order of the layout. */
   listLabels(tile: ThemedTile): Label[] {
-    const labels = this.labelsByZoom.get(tile.z) ?? layOutLabels(this.scene, tile.z, this.measureText);
-    this.labelsByZoom.set(tile.z, labels);
+    const labelIndex = this.labelIndexesByZoom.get(tile.z) ?? this.createLabelIndex(tile.z);
+    this.labelIndexesByZoom.set(tile.z, labelIndex);
     const tileBox = scaleBox(getTileBox(tile, TILE_MARGIN), getWorldSize(tile.z));
-    return labels.filter(({ runs }) => runs.some(({ box }) => doBoxesIntersect(box, tileBox)));
+    const matches = labelIndex.search(tileBox).sort((first, second) => first.order - second.order);
+    return [...new Set(matches.map(({ label }) => label))];
+  }
+
+  private createLabelIndex(zoom: number): LabelIndex {
+    const labels = layOutLabels(this.scene, zoom, this.measureText);
+    const labelIndex: LabelIndex = new RBush();
+    return labelIndex.load(labels.flatMap((label, order) => label.runs.map(({ box }) => ({ ...box, label, order }))));
   }
 
   private paintArea({ kind, outline, holes }: AreaFeature, tile: ThemedTile): void {
