@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { fetchCampus } from '../preview-backend';
 import { updatePreviewSettings, type PreviewSettings } from '../preview-settings';
 
@@ -8,11 +8,15 @@ function formatInputValue({ clockOffsetMs, timeZone }: Pick<PreviewSettings, 'cl
 }
 
 export function ClockControl({ settings, onChange }: { settings: PreviewSettings; onChange: () => void }) {
-  const [inputValue, setInputValue] = useState(() => formatInputValue(settings));
+  const [inputValue, setInputValue] = useState('');
+  const { clockOffsetMs } = settings;
+
+  useEffect(() => {
+    void fetchCampus().then(({ timeZone }) => setInputValue(formatInputValue({ clockOffsetMs, timeZone })));
+  }, [clockOffsetMs]);
 
   function applyClock(clock: Pick<PreviewSettings, 'clockOffsetMs' | 'timeZone'>): void {
     updatePreviewSettings(clock);
-    setInputValue(formatInputValue(clock));
     onChange();
   }
 
@@ -35,7 +39,7 @@ export function ClockControl({ settings, onChange }: { settings: PreviewSettings
       <button disabled={!inputValue} onClick={() => void setCampusTime()}>
         Set the clock
       </button>
-      {settings.clockOffsetMs !== 0 && (
+      {clockOffsetMs !== 0 && (
         <button onClick={() => applyClock({ clockOffsetMs: 0, timeZone: 'system' })}>Use the real time</button>
       )}
     </>
