@@ -25,6 +25,13 @@ async function readErrorCode(response: Response): Promise<string | null> {
   return apiErrorSchema.safeParse(body).data?.code ?? null;
 }
 
+/** On Android, Expo's fetch never settles a body read after an abort or a lost connection, so each read races this. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted before the end of its body')));
+  });
+}
+
 export function createHttpClient(baseUrl: string, fetchResponse: Fetch): HttpClient {
   const get: HttpClient['get'] = async (path, readBody, { timeoutMs = DEFAULT_TIMEOUT_MS, headers } = {}) => {
     const controller = new AbortController();
@@ -32,8 +39,10 @@ export function createHttpClient(baseUrl: string, fetchResponse: Fetch): HttpCli
     let response: Response | undefined;
     try {
       response = await fetchResponse(baseUrl + path, { signal: controller.signal, headers });
-      if (response.ok || response.status === NOT_MODIFIED) return await readBody(response);
-      throw new ServiceError(path, { kind: 'http', status: response.status, code: await readErrorCode(response) });
+      const aborted = rejectOnAbort(controller.signal);
+      if (response.ok || response.status === NOT_MODIFIED) return await Promise.race([readBody(response), aborted]);
+      const code = await Promise.race([readErrorCode(response), aborted]);
+      throw new ServiceError(path, { kind: 'http', status: response.status, code });
     } catch (cause) {
       if (cause instanceof ServiceError) throw cause;
       if (controller.signal.aborted) throw new ServiceError(path, { kind: 'timeout' }, { cause });
