@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { readBuildSettings } from './config/build-settings';
+import { withBackupRules } from './config/with-backup-rules';
 import { withDialerQuery } from './config/with-dialer-query';
 import { version } from './package.json';
 import { COLORS } from './src/ui/tokens';
@@ -82,4 +83,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withDialerQuery(config);
+export default withBackupRules(withDialerQuery(config));

@@ -91,6 +91,17 @@ describe('Android project', () => {
     });
   });
 
+  test.each([
+    { attribute: 'android:fullBackupContent', resourceName: 'backup_rules' },
+    { attribute: 'android:dataExtractionRules', resourceName: 'data_extraction_rules' },
+  ])('backs up only user.db by $attribute', async ({ attribute, resourceName }) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
+    const rules = await readFile(join(androidDirectory, `res/xml/${resourceName}.xml`), 'utf8');
+
+    expect(application.$[attribute]).toBe(`@xml/${resourceName}`);
+    expect(new Set(rules.match(/<include .*>/g))).toEqual(new Set(['<include domain="database" path="user.db"/>']));
+  });
+
   test('takes the maps key from the environment', async () => {
     const key = AndroidConfig.Manifest.getMainApplicationMetaDataValue(
       await readManifest(),
