@@ -3,15 +3,26 @@ import type { Position } from '@campus-helper/core/geo/plane';
 import Constants from 'expo-constants';
 import { Fragment, memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import NativeMapView, { Polygon, Polyline, UrlTile, type LatLng } from 'react-native-maps';
+import NativeMapView, { Polygon, Polyline, UrlTile, type EdgePadding, type LatLng } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { BuildingMarker, MapOverlays, MapViewComponent, MapViewProps, TileLayer } from '../adapters/map-view';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type {
+  BuildingMarker,
+  MapInsets,
+  MapOverlays,
+  MapViewComponent,
+  MapViewProps,
+  TileLayer,
+} from '../adapters/map-view';
 import { getMapColors, MAP_LINE_WIDTHS, STRAIGHT_LINE_DASHES } from '../ui/map-style';
+import { useBottomInset } from '../ui/screen';
 import { useColorSchemeName } from '../ui/theme';
 import { MapMarker } from './map-marker';
 import { getCameraRegion, getRegionZoom } from './map-region';
 
 const CAMERA_ANIMATION_MS = 350;
+/** On iOS the library counts zoom levels from a world of 512 points, so each is 1 lower than ours. */
+const ZOOM_LEVEL_OFFSET = Platform.OS === 'ios' ? -1 : 0;
 /** Android draws overlays by `zIndex`, above the tile layers at 0 and 1. */
 const Z_INDEXES = { footprint: 2, casing: 3, line: 4 };
 
@@ -88,21 +99,41 @@ function shouldShowDots(zoom: number): boolean {
   return Math.round(zoom) >= MIN_MARKER_ZOOM;
 }
 
+/** On iOS the padding becomes the view's layout margins, to which UIKit adds the safe area. */
+function useMapPadding({ top, bottom }: MapInsets): EdgePadding {
+  const safeArea = { top: useSafeAreaInsets().top, bottom: useBottomInset() };
+  if (Platform.OS !== 'ios') return { top, bottom, left: 0, right: 0 };
+  return { top: Math.max(0, top - safeArea.top), bottom: Math.max(0, bottom - safeArea.bottom), left: 0, right: 0 };
+}
+
+function moveCamera(map: NativeMapView, props: MapViewProps, isAnimated: boolean): void {
+  if (Platform.OS === 'ios') {
+    map.animateToRegion(getCameraRegion(props), isAnimated ? CAMERA_ANIMATION_MS : 0);
+    return;
+  }
+  // Google Maps throws when it fits a region into a view that has no size yet, so it gets the zoom instead.
+  const { center, zoom } = props.camera;
+  const camera = { center: { latitude: center.lat, longitude: center.lon }, zoom };
+  if (isAnimated) map.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
+  else map.setCamera(camera);
+}
+
 function ReactNativeMapView(props: MapViewProps) {
   const { camera, size, insets, zoomRange, tileLayers, start, pin, userPosition } = props;
   const mapRef = useRef<NativeMapView>(null);
   const isMotionReduced = useReducedMotion();
+  const mapPadding = useMapPadding(insets);
   const [initialRegion] = useState(() => getCameraRegion(props));
   const [isReady, setIsReady] = useState(false);
   const [areDotsVisible, setAreDotsVisible] = useState(shouldShowDots(camera.zoom));
 
-  const moveCamera = useEffectEvent(() => {
-    mapRef.current?.animateToRegion(getCameraRegion(props), isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
+  const applyCamera = useEffectEvent(() => {
+    if (mapRef.current) moveCamera(mapRef.current, props, !isMotionReduced);
   });
   useEffect(() => {
     if (!isReady) return;
-    // The region is fitted inside `mapPadding`, which must reach the native view first.
-    const frame = requestAnimationFrame(() => moveCamera());
+    // The camera is centered inside `mapPadding`, which must reach the native view first.
+    const frame = requestAnimationFrame(() => applyCamera());
     return () => cancelAnimationFrame(frame);
   }, [camera, isReady]);
 
@@ -112,17 +143,18 @@ function ReactNativeMapView(props: MapViewProps) {
 
   return (
     // Apple Maps reports `onPanDrag` only while scrolling is disabled, so the touches are observed instead.
-    <View style={StyleSheet.absoluteFill} onTouchMove={props.onPan}>
+    // Without `aria-hidden`, TalkBack stops at each building's unnamed marker.
+    <View aria-hidden style={StyleSheet.absoluteFill} onTouchMove={props.onPan}>
       <NativeMapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion}
-        mapPadding={{ ...insets, left: 0, right: 0 }}
+        mapPadding={mapPadding}
         // Apple Maps lacks "none"; there, `shouldReplaceMapContent` hides the base map.
         mapType={Platform.OS === 'android' ? 'none' : 'standard'}
         userInterfaceStyle={useColorSchemeName()}
-        minZoomLevel={zoomRange.min}
-        maxZoomLevel={zoomRange.max}
+        minZoomLevel={zoomRange.min + ZOOM_LEVEL_OFFSET}
+        maxZoomLevel={zoomRange.max + ZOOM_LEVEL_OFFSET}
         // The labels are part of the tiles, so they would turn and tilt with the map.
         rotateEnabled={false}
         pitchEnabled={false}
