@@ -16,6 +16,7 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** In a row, pass `flex-1` and a minimum width: without a flex basis, Yoga gives the control the whole line. */
   className?: string;
 }
 
@@ -39,7 +40,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             }}
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1.5 rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-raisedSurface' : ''}`}
+              className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-raisedSurface' : ''}`}
             >
               {segment.icon && <Icon icon={segment.icon} color={color} size={16} />}
               <Text variant="secondary" weight="semibold" color={color}>
