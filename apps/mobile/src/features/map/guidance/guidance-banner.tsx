@@ -22,7 +22,7 @@ interface BannerContent {
 }
 
 const STATUS_CONTENT = {
-  locating: { icon: Locate, title: 'Finding you…', text: 'Check that location services are on.' },
+  locating: { icon: Locate, title: 'Finding you…', text: 'Check that precise location is on.' },
   rerouting: { icon: RouteIcon, title: 'Rerouting…', text: 'Finding a route from here.' },
   'off-route': { icon: RouteOff, title: 'Off route', text: 'We couldn’t get a new route. Head back to the line.' },
   'off-campus': { icon: MapPinOff, title: 'You’re off campus', text: 'Guidance starts when you reach the campus.' },

@@ -36,6 +36,12 @@ test('gives no turn before the first position', () => {
   expect(getInstruction(NEW_TRIP)).toEqual({ kind: 'locating' });
 });
 
+test('gives no turn while the location is approximate', () => {
+  const trip = applyPosition(NEW_TRIP, { ...toCoordinates([900, 0]), accuracyM: 2000 });
+
+  expect(getInstruction(trip)).toEqual({ kind: 'locating' });
+});
+
 test('a reroute starts at the position and keeps the destination and the options', () => {
   expect(walkThrough(WRONG_TURN).reroute?.request).toEqual({
     ...NEW_TRIP.request,

@@ -12,6 +12,8 @@ import type { Directions, RouteFailure } from '../../../data/routes/find-directi
 const MAX_INITIAL_GAP_M = 100;
 /** After a failed reroute, the next attempt waits until the traveler has moved this far. */
 const RETRY_DISTANCE_M = 25;
+/** With precise location turned off for the app, the phone reports an accuracy of a kilometer or more. */
+const APPROXIMATE_ACCURACY_M = 500;
 
 /** The state of guidance, from "Start" until it ends. */
 export interface Trip {
@@ -20,7 +22,7 @@ export interface Trip {
   route: Route;
   rerouteCount: number;
   guidance: GuidanceState;
-  /** Null before the first position, and while the phone has none. */
+  /** Null before the first position, and while the phone has none or only an approximate one. */
   position: Coordinates | null;
   /** Present while the traveler is off the route. `failure` is null while the request is pending. */
   reroute: { request: RouteRequest; failure: RouteFailure | null } | null;
@@ -44,6 +46,7 @@ function getReroute({ request, route, reroute }: Trip, position: Coordinates): T
 }
 
 export function applyPosition(trip: Trip, fix: PositionFix): Trip {
+  if ((fix.accuracyM ?? 0) >= APPROXIMATE_ACCURACY_M) return { ...trip, position: null };
   const position = { lat: fix.lat, lon: fix.lon };
   const guidance = updateGuidance(trip.guidance, fix);
   const reroute = needsReroute(guidance, trip.rerouteCount) ? getReroute(trip, position) : null;
