@@ -76,7 +76,7 @@ export function BuildingDetails({ target, halls, position, onClose }: BuildingDe
           label="Directions"
           icon={Footprints}
           className="flex-1"
-          onPress={() => router.push({ pathname: '/directions', params })}
+          onPress={() => router.navigate({ pathname: '/directions', params })}
         />
         {!hall && building && (
           <View className="w-[52px] items-center justify-center rounded-button bg-fill">

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { NETWORK_FAULTS } from '../../../../../test/app/fake-backend';
 import {
   createCampusPhone,
@@ -77,6 +77,18 @@ describe('map', () => {
     expect(screen.getByRole('button', { name: 'Directions' })).toBeOnTheScreen();
     await phone.pressBackButton();
     expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
+  });
+
+  test('a double tap on Directions opens one screen', async () => {
+    await launchOnCampus('/map?buildingId=library');
+    const button = screen.getByRole('button', { name: 'Directions' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/map');
   });
 
   test('a link to a building selects it on the Map tab', async () => {

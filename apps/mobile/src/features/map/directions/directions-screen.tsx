@@ -1,4 +1,5 @@
 import type { Coordinates } from '@campus-helper/core/geo/coordinates';
+import { Stack } from 'expo-router/stack';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -115,6 +116,8 @@ function Directions({ content, destination }: { content: MapContent; destination
 
   return (
     <View className="flex-1 bg-background" onLayout={onLayout}>
+      {/* A drag of the map from the screen's edge must not end guidance or discard the plan. */}
+      <Stack.Screen options={{ gestureEnabled: !trip && !edit }} />
       <CampusMap
         {...{ baseMap, content, size }}
         {...scene}
