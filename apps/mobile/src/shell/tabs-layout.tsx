@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -36,6 +36,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={name}
               role="tab"
               aria-selected={isSelected}
+              // iOS has no trait for the tab role, so VoiceOver is given the words.
+              aria-valuetext={Platform.OS === 'ios' ? `tab, ${index + 1} of ${TABS.length}` : undefined}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
               onPress={selectTab}
             >

@@ -33,6 +33,8 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
           <View
             className="w-full max-w-[680px] shrink self-center rounded-t-sheet bg-background"
             style={{ paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }}
+            // The escape gesture reaches only a native ancestor of the focused element.
+            collapsable={false}
             onAccessibilityEscape={onClose}
           >
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3 pt-3">

@@ -34,7 +34,8 @@ export function BuildingFinder({ buildings, title, header, onSelect, onClose }: 
 
   const closeButton = <IconButton icon={ChevronLeft} label="Close search" onPress={onClose} />;
   return (
-    <View className="absolute inset-0" onAccessibilityEscape={onClose}>
+    // A view that is flattened away would not receive VoiceOver's escape gesture.
+    <View collapsable={false} className="absolute inset-0" onAccessibilityEscape={onClose}>
       <Screen>
         {title !== undefined && (
           <View className="flex-row items-center gap-3 px-4 pt-2">
