@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useMemo } from 'react';
+import { Text as NativeText, type StyleProp, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useColors } from './theme';
 import { LIMITED_FONT_SCALE, type ColorName } from './tokens';
 
@@ -42,13 +43,18 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
+  const colorValue = useColors()[color];
   const preset = VARIANTS[variant];
   const isLimited = isScaleLimited ?? preset.isLarge;
+  // NativeWind resolves the classes again and renders twice for each new `style` object.
+  const textStyle = useMemo<StyleProp<TextStyle>>(
+    () => [{ color: colorValue }, isTabular && { fontVariant: ['tabular-nums'] }, style],
+    [colorValue, isTabular, style],
+  );
   return (
     <NativeText
       className={`${preset.className} ${WEIGHT_CLASSES[weight ?? preset.weight]} ${isLimited ? 'scale-limited' : ''} ${className}`}
-      style={[{ color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      style={textStyle}
       maxFontSizeMultiplier={isLimited ? LIMITED_FONT_SCALE : undefined}
       {...props}
     />
