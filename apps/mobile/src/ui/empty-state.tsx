@@ -20,7 +20,14 @@ export function EmptyState({ icon, title, message, action, secondaryAction }: Em
       <View className="size-[88px] items-center justify-center rounded-full bg-accentSurface">
         <Icon icon={icon} color="accent" size={38} strokeWidth={1.75} />
       </View>
-      <Text variant="title" role="heading" className="mt-5 max-w-[290px] text-center">
+      {/* The break strategies keep a single word off the last line. */}
+      <Text
+        variant="title"
+        role="heading"
+        lineBreakStrategyIOS="push-out"
+        textBreakStrategy="balanced"
+        className="mt-5 max-w-[290px] text-balance text-center"
+      >
         {title}
       </Text>
       {message ? (

@@ -5,7 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { useColors } from './theme';
-import { FLOATING_SHADOW } from './tokens';
+import { LIMITED_FONT_SCALE } from './tokens';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -13,23 +13,22 @@ interface SearchFieldProps extends TextInputProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** For a field over the map. */
-  isFloating?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ isFloating = false, className = '', ...props }: SearchFieldProps) {
+export function SearchField({ className = '', ...props }: SearchFieldProps) {
   const colors = useColors();
+  // A placeholder neither wraps nor scrolls, so its size is capped. Typed text has no cap, which is 0.
+  const isEmpty = props.value === '';
   return (
-    <View
-      className={`min-h-11 flex-row items-center rounded-field pl-3 ${isFloating ? 'bg-surface' : 'bg-fill'} ${className}`}
-      style={isFloating && FLOATING_SHADOW}
-    >
+    <View className={`min-h-11 flex-row items-center rounded-field bg-fill pl-3 ${className}`}>
       <Icon icon={Search} color="textSecondary" size={18} />
       <TextInput
         role="searchbox"
         aria-label={props.placeholder}
-        className="min-h-11 min-w-0 flex-1 px-2 py-0 font-regular text-input text-text"
+        className={`min-h-11 min-w-0 flex-1 px-2 py-0 font-regular text-input text-text ${isEmpty ? 'scale-limited' : ''}`}
+        maxFontSizeMultiplier={isEmpty ? LIMITED_FONT_SCALE : 0}
+        numberOfLines={1}
         placeholderTextColor={colors.textSecondary}
         autoCapitalize="none"
         autoCorrect={false}
@@ -37,7 +36,7 @@ export function SearchField({ isFloating = false, className = '', ...props }: Se
         maxLength={MAX_QUERY_LENGTH}
         {...props}
       />
-      {props.value !== '' && (
+      {!isEmpty && (
         <IconButton icon={CircleX} label="Clear search" variant="plain" onPress={() => props.onChangeText('')} />
       )}
     </View>
