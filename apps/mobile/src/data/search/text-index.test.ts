@@ -49,6 +49,12 @@ test('finds no misspelling when typos are not allowed', async () => {
   expect(index.findMatches('chiken', { allowsTypos: false })).toEqual([]);
 });
 
+test('takes a typo for the more common of two similar words', async () => {
+  const index = await buildTextIndex(["Chik'n", 'Chicken Wrap', 'Grilled Chicken Sandwich'], (name) => [name]);
+
+  expect(index.findMatches('chiken')).toEqual(['Chicken Wrap', 'Grilled Chicken Sandwich', "Chik'n"]);
+});
+
 test('assumes no typo when the query has a match as it is', async () => {
   expect(await findNames('rice')).toEqual(['Rice']);
 });

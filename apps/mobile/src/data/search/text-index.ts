@@ -1,4 +1,5 @@
-import MiniSearch, { type Query } from 'minisearch';
+import MiniSearch, { type Query, type SearchResult } from 'minisearch';
+import { groupBy } from '../group-by';
 
 /** The number of names that are indexed between two yields to the event loop. */
 const CHUNK_SIZE = 100;
@@ -45,6 +46,12 @@ function getMaxEditDistance(word: string): number {
   return word.length < 5 ? 1 : 2;
 }
 
+/** The score favors rare words, but a typo most likely stands for a common one: "chiken" is "chicken", not "chik'n". */
+function sortByCorrectionFrequency(results: SearchResult[]): SearchResult[] {
+  const resultsByCorrection = groupBy(results, (result) => result.terms.join(' '));
+  return [...resultsByCorrection.values()].sort((left, right) => right.length - left.length).flat();
+}
+
 function groupItemsByName<Item>(items: readonly Item[], getNames: NameSelector<Item>): Map<string, Item[]> {
   const itemsByName = new Map<string, Item[]>();
   for (const item of items) {
@@ -87,7 +94,8 @@ export async function buildTextIndex<Item>(
       const results = nameIndex.search(createQuery(query), {
         fuzzy: (word) => Math.min(editDistance, getMaxEditDistance(word)),
       });
-      if (results.length > 0) return results.map((result) => String(result.id));
+      const rankedResults = editDistance > 0 ? sortByCorrectionFrequency(results) : results;
+      if (rankedResults.length > 0) return rankedResults.map((result) => String(result.id));
     }
     return [];
   }

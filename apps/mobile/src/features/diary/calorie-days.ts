@@ -1,7 +1,7 @@
 import type { DiaryData } from '../../data/diary/diary-data';
-import type { DiaryEntry } from '../../data/diary/entry';
 import { findGoal } from '../../data/diary/goal-repository';
 import { sumNutrient, type Total } from '../../data/diary/totals';
+import { groupBy } from '../../data/group-by';
 
 export interface CalorieDay {
   date: string;
@@ -10,14 +10,8 @@ export interface CalorieDay {
   calorieGoal: number;
 }
 
-export function groupEntriesByDate(entries: DiaryEntry[]): Map<string, DiaryEntry[]> {
-  const entriesByDate = new Map<string, DiaryEntry[]>();
-  for (const entry of entries) entriesByDate.set(entry.date, [...(entriesByDate.get(entry.date) ?? []), entry]);
-  return entriesByDate;
-}
-
 export function listCalorieDays(dates: string[], { entries, goals }: DiaryData): CalorieDay[] {
-  const entriesByDate = groupEntriesByDate(entries);
+  const entriesByDate = groupBy(entries, (entry) => entry.date);
   return dates.map((date) => {
     const dayEntries = entriesByDate.get(date);
     const total = dayEntries ? sumNutrient(dayEntries, 'calories') : null;

@@ -1,6 +1,6 @@
 import type { DiaryEntry } from '../../../data/diary/entry';
 import { MEALS, type Meal } from '../../../data/diary/meals';
-import { groupEntriesByDate } from '../calorie-days';
+import { groupBy } from '../../../data/group-by';
 
 export interface EarlierMeal {
   date: string;
@@ -11,7 +11,7 @@ export interface EarlierMeal {
 /** Keeps the days in the order of `entries`. Within a day, `targetMeal` comes first. */
 export function listEarlierMeals(entries: DiaryEntry[], targetMeal: Meal): EarlierMeal[] {
   const meals = [targetMeal, ...MEALS.filter((meal) => meal !== targetMeal)];
-  return [...groupEntriesByDate(entries)]
+  return [...groupBy(entries, (entry) => entry.date)]
     .flatMap(([date, dayEntries]) =>
       meals.map((meal) => ({ date, meal, entries: dayEntries.filter((entry) => entry.meal === meal) })),
     )

@@ -1,6 +1,7 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
 import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
 import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
+import { groupBy } from '../../../data/group-by';
 import { createUnlistedSection, type FoodSection } from '../food/food-sections';
 import { collectItemIds } from '../food/menu-schedule';
 
@@ -47,14 +48,12 @@ function sortItems(items: MenuItem[], sortOrder: SortOrder): MenuItem[] {
 }
 
 function groupByCategory(items: MenuItem[]): FoodSection[] {
-  const sectionsByCategory = new Map<string, FoodSection>();
-  for (const item of items) {
-    const section = sectionsByCategory.get(item.category);
-    if (section) section.items.push(item);
-    else
-      sectionsByCategory.set(item.category, { key: `category:${item.category}`, title: item.category, items: [item] });
-  }
-  return [...sectionsByCategory.values()];
+  const itemsByCategory = groupBy(items, (item) => item.category);
+  return Array.from(itemsByCategory, ([title, categoryItems]) => ({
+    key: `category:${title}`,
+    title,
+    items: categoryItems,
+  }));
 }
 
 export function listMenuSections(items: MenuItem[], filter: DietFilter, sortOrder: SortOrder): FilteredSections {
