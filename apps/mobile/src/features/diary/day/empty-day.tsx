@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Salad from 'lucide-react-native/icons/salad';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MEAL_LABELS, MEALS, type Meal } from '../../../data/diary/meals';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
@@ -11,6 +11,9 @@ import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 
+/** In a shorter window, the message would push "Browse dining" off the screen. */
+const MIN_WINDOW_HEIGHT_FOR_MESSAGE = 640;
+
 interface EmptyDayProps {
   isToday: boolean;
   onAddToMeal: (meal: Meal) => void;
@@ -18,6 +21,7 @@ interface EmptyDayProps {
 }
 
 export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProps) {
+  const hasMessage = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_MESSAGE;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -40,7 +44,7 @@ export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProp
       <EmptyState
         icon={Salad}
         title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
-        message="Pick something from a menu and it shows up here with your totals."
+        message={hasMessage ? 'Pick something from a menu and it shows up here with your totals.' : undefined}
         action={{ label: 'Browse dining', onPress: () => router.dismissTo('/') }}
         secondaryAction={{ label: 'Add custom food', onPress: onAddCustomFood }}
       />

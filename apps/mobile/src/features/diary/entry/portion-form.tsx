@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EntryControls } from '../../../components/entry-controls';
 import { useDiscardGuard } from '../../../components/use-discard-guard';
+import { useEntryControls } from '../../../components/use-entry-controls';
 import type { DiaryEntry } from '../../../data/diary/entry';
 import { isSameChoice, type PortionChoice } from '../../../data/diary/portion-choice';
 import { formatTotal, sumNutrient } from '../../../data/diary/totals';
@@ -52,6 +52,7 @@ interface PortionFormProps {
 /** The screen that edits an entry of a menu item, whose snapshot is read-only. */
 export function PortionForm({ entry, initialChoice, onSave, renderTrailing }: PortionFormProps) {
   const [choice, setChoice] = useState(initialChoice);
+  const { footerControls, bodyControls } = useEntryControls(choice, setChoice);
   const closeScreen = useDiscardGuard(!isSameChoice(choice, initialChoice));
 
   async function saveChanges(): Promise<void> {
@@ -62,7 +63,7 @@ export function PortionForm({ entry, initialChoice, onSave, renderTrailing }: Po
     <Screen
       footer={
         <>
-          <EntryControls choice={choice} onChange={setChoice} />
+          {footerControls}
           <Button label="Save changes" onPress={() => void saveChanges()} />
         </>
       }
@@ -78,6 +79,7 @@ export function PortionForm({ entry, initialChoice, onSave, renderTrailing }: Po
             {entry.servingText && ` · A serving is ${entry.servingText}`}
           </Text>
         </View>
+        {bodyControls}
         <EntryNutrition entry={{ ...entry, ...choice }} />
         <Card>
           <ListRow

@@ -5,8 +5,8 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { EntryControls } from '../../../components/entry-controls';
 import { FavoriteButton } from '../../../components/favorite-button';
+import { useEntryControls } from '../../../components/use-entry-controls';
 import { useLogFood } from '../../../components/use-log-food';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
 import { getAllergenWarning } from '../../../data/diet/diet-filter';
@@ -32,6 +32,7 @@ interface ItemDetailProps {
 
 export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetailProps) {
   const [choice, setChoice] = useState(initialChoice);
+  const { footerControls, bodyControls } = useEntryControls(choice, setChoice);
   const { logMenuItem } = useLogFood();
   // A warning about the user's own allergens comes before the numbers, where even a small phone shows it.
   const hasAllergenWarning = getAllergenWarning(item, useDietFilter()) !== null;
@@ -54,7 +55,7 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
   );
   const footer = (
     <>
-      <EntryControls choice={choice} onChange={setChoice} />
+      {footerControls}
       <Button label={joinDetails(['Add to diary', totalCalories])} onPress={() => void addToDiary()} />
     </>
   );
@@ -81,6 +82,7 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
           )}
           {needsReview(item) && copyButton}
         </NutritionCard>
+        {bodyControls}
         {!hasAllergenWarning && <AllergenNotice item={item} />}
         <ItemAvailability item={item} hallState={hallState} menus={menus} />
         {!needsReview(item) && copyButton}
