@@ -1,8 +1,9 @@
 import type { HoursRule } from '@campus-helper/core/content/schema';
 import { MINUTE_MS } from '@campus-helper/core/time/durations';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
 import { listTexts } from '../../../../../test/app/list-order';
+import { listRenderedButtons } from '../../../../../test/app/rendered-buttons';
 import { advanceTime, launchApp, TestPhone } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl, pullToRefresh } from '../../../../../test/app/user-actions';
 import {
@@ -246,6 +247,46 @@ describe('favorites', () => {
     await pressControl('radio', 'Favorites');
 
     expect(screen.getByRole('button', { name: /^Chicken Satay.*Contains peanuts/ })).toBeOnTheScreen();
+  });
+});
+
+describe('render counts', () => {
+  test('a minute tick that changes nothing visible renders nothing', async () => {
+    const onRender = jest.fn();
+    await launchApp({ content: TWO_HALLS, time: '2026-12-02T12:01', onRender });
+    onRender.mockClear();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test('a minute tick renders only the row whose countdown changes', async () => {
+    await launchApp({ content: TWO_HALLS, time: '2026-12-02T20:30' });
+
+    const labels = await listRenderedButtons(() => advanceTime(MINUTE_MS));
+
+    expect(labels).toEqual([expect.stringMatching(/^The Commons, .*29 min/)]);
+  });
+
+  test('a keystroke commits the text, the results and the list’s layout, and nothing else', async () => {
+    const onRender = jest.fn();
+    await launchApp({ content: TWO_HALLS, onRender });
+    await enterText(SEARCH_LABEL, 'chick');
+    onRender.mockClear();
+
+    await enterText(SEARCH_LABEL, 'chicke');
+
+    expect(onRender).toHaveBeenCalledTimes(3);
+  });
+
+  test('a keystroke that keeps the results renders none of their rows', async () => {
+    await launchApp({ content: TWO_HALLS });
+    await enterText(SEARCH_LABEL, 'chick');
+
+    const labels = await listRenderedButtons(() => enterText(SEARCH_LABEL, 'chicke'));
+
+    expect(labels).not.toContainEqual(expect.stringContaining('Chicken'));
   });
 });
 
