@@ -1,5 +1,6 @@
 import type { MenuItem } from '@campus-helper/core/content/schema';
 import { addDays } from '@campus-helper/core/time/iso-date';
+import type { Backup } from '../../apps/mobile/src/data/diary/backup-repository';
 import { createItemSnapshot, type DiaryEntry } from '../../apps/mobile/src/data/diary/entry';
 import type { DatedGoal } from '../../apps/mobile/src/data/diary/goal-repository';
 import type { Meal } from '../../apps/mobile/src/data/diary/meals';
@@ -25,6 +26,11 @@ export function buildEntry(overrides: Partial<DiaryEntry> = {}): DiaryEntry {
 
 export function buildGoal(overrides: Partial<DatedGoal> = {}): DatedGoal {
   return { startDate: '2026-09-01', calories: 2200, proteinG: null, carbsG: null, fatG: null, ...overrides };
+}
+
+export function buildBackup(overrides: Partial<Backup> = {}): Backup {
+  const dietFilter = { requiredDietTags: [], excludedAllergens: [] };
+  return { entries: [], goals: [], favorites: [], dietFilter, ...overrides };
 }
 
 interface HistoryOptions {

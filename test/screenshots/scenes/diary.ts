@@ -4,7 +4,7 @@ import { formatBackup } from '../../../apps/mobile/src/data/diary/backup-file';
 import type { DiaryEntry } from '../../../apps/mobile/src/data/diary/entry';
 import type { DatedGoal } from '../../../apps/mobile/src/data/diary/goal-repository';
 import { swipeRowLeft, restoreBackupText } from '../../browser/diary-actions';
-import { buildDiaryHistory, buildEntry, buildGoal } from '../../builders/diary';
+import { buildBackup, buildDiaryHistory, buildEntry, buildGoal } from '../../builders/diary';
 import type { Scene } from '../scene';
 
 const MACRONUTRIENT_GOAL = buildGoal({ calories: 2100, proteinG: 110, carbsG: 250, fatG: 70 });
@@ -31,7 +31,7 @@ function buildEntries({ menuItems, halls }: Content): DiaryEntry[] {
 
 async function openDiary(page: Page, path: string, entries: DiaryEntry[], goals: DatedGoal[] = []): Promise<void> {
   await page.goto('/settings');
-  await restoreBackupText(page, formatBackup({ entries, goals }));
+  await restoreBackupText(page, formatBackup(buildBackup({ entries, goals })));
   await page.getByText(/^Restored/).waitFor();
   await page.goto(path);
 }

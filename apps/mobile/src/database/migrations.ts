@@ -7,7 +7,7 @@ export const USER_DATABASE_MIGRATIONS: string[][] = [
     'CREATE TABLE favorites (kind TEXT NOT NULL, target_id TEXT NOT NULL, PRIMARY KEY (kind, target_id)) STRICT',
     `CREATE TABLE diary_entries (
       id TEXT PRIMARY KEY, date TEXT NOT NULL, meal TEXT NOT NULL, servings REAL NOT NULL,
-      item_id TEXT, name TEXT NOT NULL, hall_name TEXT, serving_text TEXT,
+      item_id TEXT, copied_item_id TEXT, name TEXT NOT NULL, hall_name TEXT, serving_text TEXT,
       calories REAL, fat_g REAL, sat_fat_g REAL, carbs_g REAL, sugar_g REAL, protein_g REAL, sodium_mg REAL,
       created_at_ms INTEGER NOT NULL, updated_at_ms INTEGER NOT NULL
     ) STRICT`,

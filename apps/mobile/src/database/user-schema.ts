@@ -24,6 +24,8 @@ export const diaryEntries = sqliteTable('diary_entries', {
   servings: real('servings').notNull(),
   /** Null for a custom food. */
   itemId: text('item_id'),
+  /** The menu item that a custom food was copied from, and whose allergens it has. */
+  copiedItemId: text('copied_item_id'),
   name: text('name').notNull(),
   hallName: text('hall_name'),
   servingText: text('serving_text'),

@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
-import { buildEntry, buildGoal } from '../../../../../test/builders/diary';
+import { buildBackup, buildEntry, buildGoal } from '../../../../../test/builders/diary';
 import { formatBackup, parseBackup, readBackupFile } from './backup-file';
 
-const DATA = { entries: [buildEntry({ name: 'Jalapeño 🌶' }), buildEntry({ id: 'entry-2' })], goals: [buildGoal()] };
+const DATA = buildBackup({
+  entries: [buildEntry({ name: 'Jalapeño 🌶' }), buildEntry({ id: 'entry-2' })],
+  goals: [buildGoal()],
+});
 const BACKUP_TEXT = formatBackup(DATA);
 
 function editBackup(changes: object): string {
@@ -32,6 +35,7 @@ describe('a refused file', () => {
     ['newer-version', editBackup({ version: 2 })],
     ['invalid-content', editBackup({ version: '1' })],
     ['invalid-content', editBackup({ entries: undefined })],
+    ['invalid-content', editBackup({ dietFilter: { requiredDietTags: [], excludedAllergens: ['nuts'] } })],
   ])('is reported as %s (case %#)', (kind, text) => {
     expect(parseBackup(text)).toEqual({ kind });
   });
@@ -49,6 +53,12 @@ describe('a refused file', () => {
     const text = editBackup({ goals: [buildGoal({ calories: 0 })] });
 
     expect(parseBackup(text)).toEqual({ kind: 'invalid-record', list: 'goals', index: 0 });
+  });
+
+  test('names the position of an invalid favorite', () => {
+    const text = editBackup({ favorites: [{ kind: 'recipe', targetId: 'wrap' }] });
+
+    expect(parseBackup(text)).toEqual({ kind: 'invalid-record', list: 'favorites', index: 0 });
   });
 
   test('is not read when it is over 20 MB', async () => {
@@ -86,7 +96,7 @@ describe('properties', () => {
         const text = editBackup({ entries: [{ ...buildEntry(), [key]: value }], goals: [] });
 
         expect([
-          { kind: 'valid', data: { entries: JSON.parse(text).entries, goals: [] } },
+          { kind: 'valid', data: buildBackup({ entries: JSON.parse(text).entries }) },
           { kind: 'invalid-record', list: 'entries', index: 0 },
         ]).toContainEqual(parseBackup(text));
       }),

@@ -1,6 +1,8 @@
+import { ALLERGENS, DIET_TAGS } from '@campus-helper/core/content/schema';
 import { z } from 'zod';
 import type { PickedFile } from '../../adapters/file-sharing';
-import type { DiaryData } from './diary-data';
+import { FAVORITE_KINDS, getFavoriteKey } from '../favorites/favorites-repository';
+import type { Backup } from './backup-repository';
 import { MAX_SERVINGS, MIN_SERVINGS, SERVINGS_STEP } from './entry';
 import { calorieGoalSchema, macronutrientGoalSchema } from './form-schemas';
 import { MEALS } from './meals';
@@ -13,9 +15,9 @@ export const MAX_BACKUP_SIZE_MB = 20;
 export type BackupProblem =
   | { kind: 'too-large' | 'unreadable' | 'empty' | 'incomplete' | 'foreign' | 'newer-version' | 'invalid-content' }
   /** `index` counts from 0. */
-  | { kind: 'invalid-record'; list: keyof DiaryData; index: number };
+  | { kind: 'invalid-record'; list: 'entries' | 'goals' | 'favorites'; index: number };
 
-export type BackupReadResult = { kind: 'valid'; data: DiaryData } | BackupProblem;
+export type BackupReadResult = { kind: 'valid'; data: Backup } | BackupProblem;
 
 const nutrientSchema = z.number().nonnegative().nullable();
 
@@ -25,6 +27,7 @@ const entrySchema = z.object({
   meal: z.enum(MEALS),
   servings: z.number().min(MIN_SERVINGS).max(MAX_SERVINGS).multipleOf(SERVINGS_STEP),
   itemId: z.string().nullable(),
+  copiedItemId: z.string().nullable(),
   name: z.string().min(1),
   hallName: z.string().nullable(),
   servingText: z.string().nullable(),
@@ -47,17 +50,30 @@ const goalSchema = z.object({
   fatG: macronutrientGoalSchema.nullable(),
 });
 
+const favoriteSchema = z.object({ kind: z.enum(FAVORITE_KINDS), targetId: z.string().min(1) });
+
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
 
-// The records are validated one by one, so that a large invalid file stops at its first problem.
+// The records are validated one by one, and a filter's length first, so that a large invalid file stops early.
 const bodySchema = z.object({
   version: z.literal(BACKUP_VERSION),
   entries: z.array(z.unknown()),
   goals: z.array(z.unknown()),
+  favorites: z.array(z.unknown()),
+  dietFilter: z.object({
+    requiredDietTags: z
+      .array(z.unknown())
+      .max(DIET_TAGS.length)
+      .pipe(z.array(z.enum(DIET_TAGS))),
+    excludedAllergens: z
+      .array(z.unknown())
+      .max(ALLERGENS.length)
+      .pipe(z.array(z.enum(ALLERGENS))),
+  }),
 });
 
 /** The text is ASCII, so a backup survives an editor or a mail client that changes its encoding. */
-export function formatBackup(data: DiaryData): string {
+export function formatBackup(data: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...data }).replace(
     /[\u0080-\uffff]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
@@ -87,7 +103,9 @@ function validateBackup(json: unknown): BackupReadResult {
   if (typeof entries === 'number') return { kind: 'invalid-record', list: 'entries', index: entries };
   const goals = parseRecords(body.goals, goalSchema, (goal) => goal.startDate);
   if (typeof goals === 'number') return { kind: 'invalid-record', list: 'goals', index: goals };
-  return { kind: 'valid', data: { entries, goals } };
+  const favorites = parseRecords(body.favorites, favoriteSchema, getFavoriteKey);
+  if (typeof favorites === 'number') return { kind: 'invalid-record', list: 'favorites', index: favorites };
+  return { kind: 'valid', data: { entries, goals, favorites, dietFilter: body.dietFilter } };
 }
 
 export function parseBackup(text: string): BackupReadResult {

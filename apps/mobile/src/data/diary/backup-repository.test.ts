@@ -1,10 +1,11 @@
 import { addDays } from '@campus-helper/core/time/iso-date';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildEntry, buildGoal } from '../../../../../test/builders/diary';
+import { buildBackup, buildEntry, buildGoal } from '../../../../../test/builders/diary';
 import { createTestDiary } from '../../../../../test/support/test-diary';
+import { writeSettings } from '../settings/settings-repository';
 import { formatBackup, parseBackup } from './backup-file';
-import { deleteDiaryData, mergeDiaryData, readDiaryData } from './backup-repository';
+import { deleteDiaryData, mergeBackup, readBackup, readDiaryData } from './backup-repository';
 import type { DiaryEntry } from './entry';
 import { MEALS } from './meals';
 
@@ -22,6 +23,7 @@ const anyEntry = fc.record<DiaryEntry>(
     meal: fc.constantFrom(...MEALS),
     servings: fc.integer({ min: 1, max: 20 }).map((halves) => halves / 2),
     itemId: fc.option(anyText),
+    copiedItemId: fc.option(anyText),
     name: anyText,
     hallName: fc.option(anyText),
     servingText: fc.option(anyText),
@@ -41,13 +43,13 @@ const anyEntry = fc.record<DiaryEntry>(
 test('a backup restores every entry unchanged and in order', async () => {
   await fc.assert(
     fc.asyncProperty(fc.uniqueArray(anyEntry, { selector: (entry) => entry.id }), async (entries) => {
-      const originalData = await readDiaryData(await createTestDiary({ entries, goals: [buildGoal()] }));
+      const originalData = await readBackup(await createTestDiary({ entries, goals: [buildGoal()] }));
       const backup = parseBackup(formatBackup(originalData));
       const newDiary = await createTestDiary();
 
-      if (backup.kind === 'valid') await mergeDiaryData(newDiary, backup.data);
+      if (backup.kind === 'valid') await mergeBackup(newDiary, backup.data);
 
-      expect(await readDiaryData(newDiary)).toEqual(originalData);
+      expect(await readBackup(newDiary)).toEqual(originalData);
       expect(originalData.entries).toEqual(expect.arrayContaining(entries));
     }),
   );
@@ -56,7 +58,7 @@ test('a backup restores every entry unchanged and in order', async () => {
 test('a restore keeps an entry that the backup lacks', async () => {
   const diary = await createTestDiary({ entries: [buildEntry({ id: 'on-phone' })] });
 
-  await mergeDiaryData(diary, { entries: [buildEntry({ id: 'in-backup' })], goals: [] });
+  await mergeBackup(diary, buildBackup({ entries: [buildEntry({ id: 'in-backup' })] }));
 
   expect((await readDiaryData(diary)).entries.map((entry) => entry.id)).toEqual(['on-phone', 'in-backup']);
 });
@@ -70,10 +72,10 @@ test.each([
   async ({ backupUpdatedAtMs, expectedName }) => {
     const diary = await createTestDiary({ entries: [buildEntry({ name: 'On phone', updatedAtMs: 2 })] });
 
-    await mergeDiaryData(diary, {
-      entries: [buildEntry({ name: 'In backup', updatedAtMs: backupUpdatedAtMs })],
-      goals: [],
-    });
+    await mergeBackup(
+      diary,
+      buildBackup({ entries: [buildEntry({ name: 'In backup', updatedAtMs: backupUpdatedAtMs })] }),
+    );
 
     expect((await readDiaryData(diary)).entries).toMatchObject([{ name: expectedName }]);
   },
@@ -82,17 +84,43 @@ test.each([
 test('a restore keeps the stored goal of a date', async () => {
   const diary = await createTestDiary({ goals: [buildGoal({ calories: 1800 })] });
 
-  await mergeDiaryData(diary, { entries: [], goals: [buildGoal({ calories: 2600 })] });
+  await mergeBackup(diary, buildBackup({ goals: [buildGoal({ calories: 2600 })] }));
 
   expect((await readDiaryData(diary)).goals).toMatchObject([{ calories: 1800 }]);
 });
 
-test('a repeated restore writes nothing', async () => {
-  const backup = { entries: [buildEntry()], goals: [buildGoal()] };
-  const diary = await createTestDiary();
-  await mergeDiaryData(diary, backup);
+const FULL_BACKUP = buildBackup({
+  entries: [buildEntry()],
+  goals: [buildGoal()],
+  favorites: [
+    { kind: 'item', targetId: 'wrap' },
+    { kind: 'hall', targetId: 'commons' },
+  ],
+  dietFilter: { requiredDietTags: ['vegan'], excludedAllergens: ['peanuts'] },
+});
 
-  expect(await mergeDiaryData(diary, backup)).toEqual({ entries: [], goals: [] });
+test('a restore on a new phone brings back the favorites and the filters', async () => {
+  const diary = await createTestDiary();
+
+  await mergeBackup(diary, FULL_BACKUP);
+
+  expect(await readBackup(diary)).toEqual(FULL_BACKUP);
+});
+
+test('a restore keeps an allergen that only the phone excludes', async () => {
+  const diary = await createTestDiary();
+  await writeSettings(diary, { excludedAllergens: ['milk'] });
+
+  await mergeBackup(diary, FULL_BACKUP);
+
+  expect((await readBackup(diary)).dietFilter.excludedAllergens).toEqual(['milk', 'peanuts']);
+});
+
+test('a repeated restore adds nothing', async () => {
+  const diary = await createTestDiary();
+  await mergeBackup(diary, FULL_BACKUP);
+
+  expect(await mergeBackup(diary, FULL_BACKUP)).toEqual(buildBackup());
 });
 
 test('deleting the diary removes its entries and goals', async () => {

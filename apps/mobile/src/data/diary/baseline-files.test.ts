@@ -60,5 +60,12 @@ test('reads the favorites of a version 1 user.db', async () => {
 test('reads a version 1 backup', async () => {
   const text = await readFile(new URL('diary-backup-v1.json', FIXTURE_DIRECTORY), 'utf8');
 
-  expect(parseBackup(text)).toMatchObject({ kind: 'valid', data: EXPECTED_DATA });
+  expect(parseBackup(text)).toMatchObject({
+    kind: 'valid',
+    data: {
+      ...EXPECTED_DATA,
+      favorites: [{ kind: 'item', targetId: 'wrap' }],
+      dietFilter: { excludedAllergens: ['peanuts'] },
+    },
+  });
 });

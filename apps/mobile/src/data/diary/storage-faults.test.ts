@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { buildContent } from '../../../../../test/builders/content';
-import { buildEntry, buildGoal } from '../../../../../test/builders/diary';
+import { buildBackup, buildEntry, buildGoal } from '../../../../../test/builders/diary';
 import { createTestDiary } from '../../../../../test/support/test-diary';
 import { failAtStatement, recordStatements } from '../../../../../test/support/statement-faults';
 import { createTestStorage } from '../../../../../test/support/test-storage';
 import { createCacheDatabase } from '../../database/cache-database';
 import { createUserDatabase, type UserDatabase } from '../../database/user-database';
 import { importContent } from '../content/content-repository';
-import { deleteDiaryData, mergeDiaryData, readDiaryData } from './backup-repository';
+import { deleteDiaryData, mergeBackup, readBackup, readDiaryData } from './backup-repository';
 import { deleteEntries, insertEntries, updateEntry } from './entry-repository';
 import { writeGoal } from './goal-repository';
 
@@ -15,6 +15,12 @@ const OLD_DATA = { entries: [buildEntry({ id: 'old-1' }), buildEntry({ id: 'old-
 const NEW_ENTRIES = [buildEntry({ id: 'new-1' }), buildEntry({ id: 'new-2' })];
 const EDITED_ENTRY = buildEntry({ id: 'old-1', servings: 3, updatedAtMs: Date.parse('2027-01-01') });
 const NEW_GOAL = buildGoal({ startDate: '2026-12-02' });
+const BACKUP = buildBackup({
+  entries: [...NEW_ENTRIES, EDITED_ENTRY],
+  goals: [NEW_GOAL],
+  favorites: [{ kind: 'item', targetId: 'wrap' }],
+  dietFilter: { requiredDietTags: ['vegan'], excludedAllergens: ['peanuts'] },
+});
 
 const WRITES: Record<string, (database: UserDatabase) => Promise<unknown>> = {
   'copying a meal': (database) => insertEntries(database, NEW_ENTRIES),
@@ -22,7 +28,7 @@ const WRITES: Record<string, (database: UserDatabase) => Promise<unknown>> = {
   'deleting entries': (database) => deleteEntries(database, OLD_DATA.entries),
   'saving a goal': (database) => writeGoal(database, NEW_GOAL),
   'deleting all data': deleteDiaryData,
-  'a restore': (database) => mergeDiaryData(database, { entries: [...NEW_ENTRIES, EDITED_ENTRY], goals: [NEW_GOAL] }),
+  'a restore': (database) => mergeBackup(database, BACKUP),
 };
 
 describe.each(Object.entries(WRITES))('%s', (_name, write) => {
@@ -44,7 +50,7 @@ describe.each(Object.entries(WRITES))('%s', (_name, write) => {
 
       await expect(write(database)).rejects.toThrow();
 
-      expect(await readDiaryData(database)).toEqual(OLD_DATA);
+      expect(await readBackup(database)).toEqual(buildBackup(OLD_DATA));
     }
   });
 });

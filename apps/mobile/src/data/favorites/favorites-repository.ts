@@ -5,14 +5,23 @@ import { favorites } from '../../database/user-schema';
 export type Favorite = typeof favorites.$inferSelect;
 export type FavoriteKind = Favorite['kind'];
 
-/** Returns the ids in the order in which they were added. */
-export async function readFavoriteIds({ orm }: UserDatabase, kind: FavoriteKind): Promise<string[]> {
-  const rows = await orm
+export const FAVORITE_KINDS = favorites.kind.enumValues;
+
+export function getFavoriteKey({ kind, targetId }: Favorite): string {
+  return `${kind}:${targetId}`;
+}
+
+/** Returns the favorites in the order in which they were added. */
+export async function readFavorites({ orm }: UserDatabase): Promise<Favorite[]> {
+  return orm
     .select()
     .from(favorites)
-    .where(eq(favorites.kind, kind))
     .orderBy(sql`rowid`);
-  return rows.map((row) => row.targetId);
+}
+
+export async function readFavoriteIds(database: UserDatabase, kind: FavoriteKind): Promise<string[]> {
+  const allFavorites = await readFavorites(database);
+  return allFavorites.filter((favorite) => favorite.kind === kind).map((favorite) => favorite.targetId);
 }
 
 export async function addFavorite({ orm, write }: UserDatabase, favorite: Favorite): Promise<void> {

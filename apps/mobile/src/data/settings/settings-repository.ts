@@ -24,10 +24,12 @@ export async function readSettings({ orm }: UserDatabase): Promise<Settings> {
   return settingsSchema.parse(Object.fromEntries(rows.map(({ key, value }) => [key, value])));
 }
 
-export async function writeSettings({ orm, write }: UserDatabase, changes: Partial<Settings>): Promise<void> {
-  await write(
-    Object.entries(changes).map(([key, value]) =>
-      orm.insert(settings).values({ key, value }).onConflictDoUpdate({ target: settings.key, set: { value } }),
-    ),
+export function buildSettingsQueries({ orm }: UserDatabase, changes: Partial<Settings>) {
+  return Object.entries(changes).map(([key, value]) =>
+    orm.insert(settings).values({ key, value }).onConflictDoUpdate({ target: settings.key, set: { value } }),
   );
+}
+
+export async function writeSettings(database: UserDatabase, changes: Partial<Settings>): Promise<void> {
+  await database.write(buildSettingsQueries(database, changes));
 }

@@ -3,8 +3,14 @@ import type { UserDatabase } from '../../database/user-database';
 import { useStores } from '../stores';
 import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './settings-repository';
 
+export const SETTINGS_QUERY_KEY = 'settings';
+
 function getSettingsQuery(userDatabase: UserDatabase) {
-  return queryOptions({ queryKey: ['settings'], queryFn: () => readSettings(userDatabase), retryOnMount: false });
+  return queryOptions({
+    queryKey: [SETTINGS_QUERY_KEY],
+    queryFn: () => readSettings(userDatabase),
+    retryOnMount: false,
+  });
 }
 
 /** The first read of user.db, so its error is the reason why the user's data cannot be opened. */

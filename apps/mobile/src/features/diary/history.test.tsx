@@ -110,6 +110,18 @@ describe('the picker', () => {
 
     expect(screen.getByText(expectedFlag)).toBeOnTheScreen();
   });
+
+  test('flags the allergen of the menu item that a custom food was copied from', async () => {
+    const phone = new TestPhone({ content: buildContent({ menuItems: [buildMenuItem({ allergens: ['peanuts'] })] }) });
+    await writeSettings(await createTestDiary({}, phone.storage), { excludedAllergens: ['peanuts'] });
+    await phone.launchApp('/items/wrap');
+    await pressButton('Copy as custom food');
+    await pressButton('Add to diary');
+
+    await phone.launchApp('/add-food');
+
+    expect(screen.getByText('Contains peanuts')).toBeOnTheScreen();
+  });
 });
 
 describe('copying a meal', () => {

@@ -37,7 +37,7 @@ export function DiaryDataCard() {
       <ListRow
         icon={Share}
         title="Back up diary"
-        subtitle="Save your entries and goals to a file"
+        subtitle="With your goals, favorites and filters"
         {...getActionProps('exportBackup')}
       />
       <ListRow

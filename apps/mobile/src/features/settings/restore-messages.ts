@@ -1,6 +1,9 @@
 import { MAX_BACKUP_SIZE_MB, type BackupProblem } from '../../data/diary/backup-file';
-import type { DiaryData } from '../../data/diary/diary-data';
+import type { Backup } from '../../data/diary/backup-repository';
+import { countActiveFilters } from '../../data/diet/diet-filter';
 import { formatCount, formatInteger } from '../../format/numbers';
+
+const RECORD_NAMES = { entries: 'Entry', goals: 'Goal', favorites: 'Favorite' };
 
 function describeCause(problem: BackupProblem): string {
   switch (problem.kind) {
@@ -17,9 +20,9 @@ function describeCause(problem: BackupProblem): string {
     case 'newer-version':
       return 'That backup is from a newer version of Campus Helper. Update the app to restore it.';
     case 'invalid-content':
-      return 'That backup’s version, entries or goals are missing or damaged.';
+      return 'Part of that backup is missing or damaged.';
     case 'invalid-record':
-      return `${problem.list === 'entries' ? 'Entry' : 'Goal'} ${formatInteger(problem.index + 1)} in that backup is damaged.`;
+      return `${RECORD_NAMES[problem.list]} ${formatInteger(problem.index + 1)} in that backup is damaged.`;
   }
 }
 
@@ -27,9 +30,20 @@ export function describeBackupProblem(problem: BackupProblem): string {
   return `${describeCause(problem)} Your diary is unchanged.`;
 }
 
-export function describeRestoredData({ entries, goals }: DiaryData): string {
+/** Returns "3 entries", "1 goal" and so on, for each part of `backup` that is not empty. */
+export function listBackupCounts({ entries, goals, favorites, dietFilter }: Backup): string[] {
+  const filterCount = countActiveFilters(dietFilter);
   const counts = [];
   if (entries.length > 0) counts.push(formatCount(entries.length, 'entry', 'entries'));
   if (goals.length > 0) counts.push(formatCount(goals.length, 'goal'));
-  return counts.length > 0 ? `Restored ${counts.join(' and ')}` : 'Your diary already has everything in that backup';
+  if (favorites.length > 0) counts.push(formatCount(favorites.length, 'favorite'));
+  if (filterCount > 0) counts.push(formatCount(filterCount, 'food filter'));
+  return counts;
+}
+
+export function describeRestoredData(additions: Backup): string {
+  const counts = listBackupCounts(additions);
+  const lastCount = counts.pop();
+  if (!lastCount) return 'Your diary already has everything in that backup';
+  return counts.length > 0 ? `Restored ${counts.join(', ')} and ${lastCount}` : `Restored ${lastCount}`;
 }

@@ -3,11 +3,11 @@ import { screen } from 'expo-router/testing-library';
 import { launchWithDiary, readStoredDiary } from '../../../../../test/app/diary-actions';
 import { TestPhone } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl } from '../../../../../test/app/user-actions';
-import { buildEntry, buildGoal } from '../../../../../test/builders/diary';
+import { buildBackup, buildEntry, buildGoal } from '../../../../../test/builders/diary';
 import { formatBackup } from '../../data/diary/backup-file';
 
 const DIARY = { entries: [buildEntry()], goals: [buildGoal()] };
-const BACKUP_TEXT = formatBackup({ entries: [buildEntry({ id: 'in-backup' })], goals: [] });
+const BACKUP_TEXT = formatBackup(buildBackup({ entries: [buildEntry({ id: 'in-backup' })] }));
 
 function launchSettings(): Promise<TestPhone> {
   return launchWithDiary({ ...DIARY, url: '/settings' });
@@ -110,6 +110,23 @@ describe('restore', () => {
     expect(await readStoredDiary(phone)).toEqual(DIARY);
   });
 
+  test('shows restored favorites and filters on Dining without a restart', async () => {
+    const phone = await launchWithDiary({ url: '/' });
+    const backup = buildBackup({
+      favorites: [{ kind: 'item', targetId: 'wrap' }],
+      dietFilter: { requiredDietTags: [], excludedAllergens: ['wheat'] },
+    });
+    phone.fileSharing.setPickedText(formatBackup(backup));
+    await pressButton('My diary');
+    await pressButton('Settings');
+
+    await pressButton(/^Restore from backup/);
+    await pressButton('Back');
+    await pressButton('Browse dining');
+
+    expect(screen.getByRole('button', { name: /^Chicken Wrap,.*Allergens not listed, favorite$/ })).toBeOnTheScreen();
+  });
+
   test.each([
     [/^That file is empty/, ''],
     [/^That backup is cut off/, BACKUP_TEXT.slice(0, -30)],
@@ -169,16 +186,23 @@ describe('a user.db that cannot be opened', () => {
   }
 
   test.each([
-    { prepareFile: damageDatabase, expectedMessage: /can’t be read/ },
-    { prepareFile: raiseDatabaseVersion, expectedMessage: /newer version/ },
-  ])('is reported as $expectedMessage, and kept through a write', async ({ prepareFile, expectedMessage }) => {
+    { prepareFile: damageDatabase, expectedMessage: /can’t be read.*Restart your phone.*restore a backup/ },
+    { prepareFile: raiseDatabaseVersion, expectedMessage: /newer version.*Update the app/ },
+  ])('is reported with the next step: $expectedMessage', async ({ prepareFile, expectedMessage }) => {
+    const phone = new TestPhone();
+    await prepareFile(phone);
+
+    await phone.launchApp('/diary');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test.each([damageDatabase, raiseDatabaseVersion])('is kept through a write after %p', async (prepareFile) => {
     const phone = new TestPhone();
     await prepareFile(phone);
     const originalBytes = phone.storage.files.get('user.db');
+    await phone.launchApp('/settings');
 
-    await phone.launchApp('/diary');
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    await pressButton('Settings');
     await pressButton('Delete all diary data');
 
     expect(phone.storage.files.get('user.db')).toBe(originalBytes);

@@ -1,16 +1,18 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/adapters';
 import type { SharedFile } from '../../adapters/file-sharing';
 import { formatBackup, readBackupFile } from '../../data/diary/backup-file';
-import type { DiaryData } from '../../data/diary/diary-data';
-import { deleteDiaryData, mergeDiaryData, readDiaryData } from '../../data/diary/backup-repository';
+import { deleteDiaryData, mergeBackup, readBackup, type Backup } from '../../data/diary/backup-repository';
 import { formatCsv } from '../../data/diary/csv-export';
 import { useDiaryMutation, useDiaryWrite } from '../../data/diary/use-diary';
+import { FAVORITES_QUERY_KEY } from '../../data/favorites/use-favorites';
+import { SETTINGS_QUERY_KEY } from '../../data/settings/use-settings';
 import { getStorageMessage } from '../../data/storage-message';
 import { useStores } from '../../data/stores';
 import { useToday } from '../../data/use-clock';
 import { playHaptic } from '../../ui/haptics';
 import { useToasts } from '../../ui/toast-store';
-import { describeBackupProblem, describeRestoredData } from './restore-messages';
+import { describeBackupProblem, describeRestoredData, listBackupCounts } from './restore-messages';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete all diary data?',
@@ -23,34 +25,37 @@ export function useDiaryDataActions() {
   const { confirmAction, fileSharing } = useAdapters();
   const { userDatabase } = useStores();
   const { showToast } = useToasts();
+  const queryClient = useQueryClient();
   const today = useToday();
-  const mergeMutation = useDiaryMutation(mergeDiaryData);
+  const mergeMutation = useDiaryMutation(mergeBackup);
   const deleteAll = useDiaryWrite(async (database) => {
     fileSharing.deleteSharedFiles();
     await deleteDiaryData(database);
   });
 
-  async function shareDiary(buildFile: (data: DiaryData) => SharedFile): Promise<void> {
+  /** `buildFile` returns null when the file would be empty. */
+  async function shareData(buildFile: (backup: Backup) => SharedFile | null): Promise<void> {
     try {
-      const data = await readDiaryData(userDatabase);
-      if (data.entries.length === 0) showToast({ message: 'Your diary has no entries yet' });
-      else await fileSharing.shareFile(buildFile(data));
+      const file = buildFile(await readBackup(userDatabase));
+      if (file) await fileSharing.shareFile(file);
+      else showToast({ message: 'Your diary has no entries yet' });
     } catch (error) {
       showToast({ message: `The file wasn’t created. ${getStorageMessage(error)}` });
     }
   }
 
   function exportCsv(): Promise<void> {
-    return shareDiary(({ entries }) => ({
-      name: `diary-${today}.csv`,
-      mimeType: 'text/csv',
-      text: formatCsv(entries),
-    }));
+    return shareData(({ entries }) => {
+      if (entries.length === 0) return null;
+      return { name: `diary-${today}.csv`, mimeType: 'text/csv', text: formatCsv(entries) };
+    });
   }
 
   function exportBackup(): Promise<void> {
-    const name = `diary-backup-${today}.json`;
-    return shareDiary((data) => ({ name, mimeType: 'application/json', text: formatBackup(data) }));
+    return shareData((backup) => {
+      if (listBackupCounts(backup).length === 0) return null;
+      return { name: `diary-backup-${today}.json`, mimeType: 'application/json', text: formatBackup(backup) };
+    });
   }
 
   async function restoreBackup(): Promise<void> {
@@ -63,6 +68,8 @@ export function useDiaryDataActions() {
 
     const restoredData = await mergeMutation.mutateAsync(result.data).catch(() => null);
     if (!restoredData) return;
+    await queryClient.invalidateQueries({ queryKey: [FAVORITES_QUERY_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [SETTINGS_QUERY_KEY] });
     playHaptic('success');
     showToast({ message: describeRestoredData(restoredData) });
   }

@@ -13,6 +13,7 @@ import { NavigationBar } from '../../../ui/headers';
 import { Notice } from '../../../ui/notice';
 import { Screen, ScrollBody } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { ItemAllergenFlag } from '../item-allergen-flag';
 import { formatFoodFields, getScaleFactor, OPTIONAL_FIELDS } from './food-fields';
 
 const FIELD_NAMES = customFoodFormSchema.keyof().options;
@@ -30,6 +31,7 @@ interface CustomFoodFormProps {
 /** The screen that creates or edits an entry of a custom food. */
 export function CustomFoodForm(props: CustomFoodFormProps) {
   const { title, submitLabel, initialFood, initialChoice, onSave, renderTrailing } = props;
+  const { copiedItemId = null, servingText = null } = initialFood;
   const [choice, setChoice] = useState(initialChoice);
   const { getFocusProps, focusInvalidField } = useFieldFocus(FIELD_NAMES);
   const form = useAppForm({
@@ -38,7 +40,7 @@ export function CustomFoodForm(props: CustomFoodFormProps) {
     validators: { onDynamic: customFoodFormSchema },
     onSubmitInvalid: focusInvalidField,
     async onSubmit({ value }) {
-      const source = { itemId: null, hallName: null, servingText: initialFood.servingText ?? null };
+      const source = { itemId: null, copiedItemId, hallName: null, servingText };
       if (await onSave({ ...source, ...customFoodFormSchema.parse(value) }, choice)) closeScreen();
     },
   });
@@ -60,6 +62,7 @@ export function CustomFoodForm(props: CustomFoodFormProps) {
         <form.AppField name="name">
           {(field) => <field.TextField label="Name" autoFocus={!initialFood.name} {...getFocusProps('name')} />}
         </form.AppField>
+        <ItemAllergenFlag itemId={copiedItemId} />
         <form.AppField name="calories">
           {(field) => <field.AmountField label="Calories per serving" unit="kcal" {...getFocusProps('calories')} />}
         </form.AppField>

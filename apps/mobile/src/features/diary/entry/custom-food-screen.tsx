@@ -1,6 +1,6 @@
 import { useLogFood } from '../../../components/use-log-food';
 import { useAllFood } from '../../../data/content/use-content';
-import { createItemSnapshot, type FoodSnapshot } from '../../../data/diary/entry';
+import { createItemSnapshot, getSourceItemId, type FoodSnapshot } from '../../../data/diary/entry';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
 import { useEntry } from '../../../data/diary/use-entry';
 import { Screen } from '../../../ui/screen';
@@ -21,9 +21,12 @@ function useInitialFood({ copyItemId, copyEntryId, name }: FoodSource): Partial<
   if (copyItemId !== undefined) {
     if (food === undefined) return null;
     const item = food?.itemsById.get(copyItemId);
-    return item ? createItemSnapshot(item, null) : {};
+    return item ? { ...createItemSnapshot(item, null), copiedItemId: item.id } : {};
   }
-  if (copyEntryId !== undefined) return entryQuery.isPending ? null : (entryQuery.data ?? {});
+  if (copyEntryId !== undefined) {
+    if (entryQuery.isPending) return null;
+    return entryQuery.data ? { ...entryQuery.data, copiedItemId: getSourceItemId(entryQuery.data) } : {};
+  }
   return { name };
 }
 

@@ -3,10 +3,8 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters';
-import { AllergenFlag } from '../../../components/allergen-flag';
 import { useLogFood } from '../../../components/use-log-food';
-import { useAllFood } from '../../../data/content/use-content';
-import { createEntry, type DiaryEntry } from '../../../data/diary/entry';
+import { createEntry, getSourceItemId, type DiaryEntry } from '../../../data/diary/entry';
 import { readEarlierEntries } from '../../../data/diary/history-repository';
 import { MEAL_LABELS } from '../../../data/diary/meals';
 import { resolvePortion, type PortionChoice } from '../../../data/diary/portion-choice';
@@ -23,12 +21,12 @@ import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { DiaryPlaceholder } from '../diary-placeholder';
 import { formatCalorieTotal, formatSource } from '../entry-text';
+import { ItemAllergenFlag } from '../item-allergen-flag';
 import { MEAL_ICONS } from '../meal-icons';
 import { listEarlierMeals, type EarlierMeal } from './earlier-meals';
 import { PickerTitle } from './picker-title';
 
 function FoodLine({ entry }: { entry: DiaryEntry }) {
-  const food = useAllFood();
   return (
     <View>
       <Text variant="secondary" weight="medium">
@@ -38,7 +36,7 @@ function FoodLine({ entry }: { entry: DiaryEntry }) {
           {entry.servings !== 1 && ` · ${formatCount(entry.servings, 'serving')}`}
         </Text>
       </Text>
-      {entry.itemId !== null && food !== undefined && <AllergenFlag item={food?.itemsById.get(entry.itemId) ?? {}} />}
+      <ItemAllergenFlag itemId={getSourceItemId(entry)} />
     </View>
   );
 }

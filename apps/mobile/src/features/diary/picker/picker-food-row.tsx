@@ -3,16 +3,22 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AllergenFlag } from '../../../components/allergen-flag';
 import { useLogFood } from '../../../components/use-log-food';
 import { useContentSection } from '../../../data/content/use-content';
-import { createItemSnapshot, getFoodKey, type DiaryEntry, type FoodSnapshot } from '../../../data/diary/entry';
+import {
+  createItemSnapshot,
+  getFoodKey,
+  getSourceItemId,
+  type DiaryEntry,
+  type FoodSnapshot,
+} from '../../../data/diary/entry';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
 import { formatDecimal, formatInteger } from '../../../format/numbers';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { formatSource } from '../entry-text';
+import { ItemAllergenFlag } from '../item-allergen-flag';
 import type { PickerFood } from './picker-rows';
 
 function useFoodSnapshot(food: PickerFood): FoodSnapshot {
@@ -68,7 +74,7 @@ export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mea
         <Text variant="secondary" color="textSecondary">
           {formatDetails(snapshot)}
         </Text>
-        {snapshot.itemId !== null && <AllergenFlag item={food.kind === 'item' ? food.item : {}} />}
+        <ItemAllergenFlag itemId={getSourceItemId(snapshot)} />
       </Touchable>
       <View>
         <IconButton
