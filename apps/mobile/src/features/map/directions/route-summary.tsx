@@ -40,7 +40,7 @@ function RouteOptions({ plan }: { plan: RoutePlan }) {
         label="Travel mode"
         segments={MODE_SEGMENTS}
         value={plan.mode}
-        className="min-w-44 flex-1"
+        className="min-w-[150px] flex-1"
         onChange={plan.setMode}
       />
       <Chip
