@@ -11,6 +11,8 @@ export const databaseFiles: DatabaseFiles = {
         return rawRows as SqlValue[][];
       },
       async executeBatch(statements) {
+        // op-sqlite rejects an empty batch.
+        if (statements.length === 0) return;
         await database.executeBatch(statements.map(({ sql, params }) => (params?.length ? [sql, params] : [sql])));
       },
       deleteFile: () => Promise.resolve(database.delete()),
