@@ -25,7 +25,7 @@ async function readErrorCode(response: Response): Promise<string | null> {
   return apiErrorSchema.safeParse(body).data?.code ?? null;
 }
 
-/** On Android, Expo's fetch never settles a body read after an abort or a lost connection, so each read races this. */
+/** On Android, Expo's fetch never settles a body read after an abort or a lost connection, so each step races this. */
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('The request was aborted before the end of its body')));
@@ -35,11 +35,11 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export function createHttpClient(baseUrl: string, fetchResponse: Fetch): HttpClient {
   const get: HttpClient['get'] = async (path, readBody, { timeoutMs = DEFAULT_TIMEOUT_MS, headers } = {}) => {
     const controller = new AbortController();
+    const aborted = rejectOnAbort(controller.signal);
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     let response: Response | undefined;
     try {
-      response = await fetchResponse(baseUrl + path, { signal: controller.signal, headers });
-      const aborted = rejectOnAbort(controller.signal);
+      response = await Promise.race([fetchResponse(baseUrl + path, { signal: controller.signal, headers }), aborted]);
       if (response.ok || response.status === NOT_MODIFIED) return await Promise.race([readBody(response), aborted]);
       const code = await Promise.race([readErrorCode(response), aborted]);
       throw new ServiceError(path, { kind: 'http', status: response.status, code });
