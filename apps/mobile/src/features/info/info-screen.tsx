@@ -37,7 +37,7 @@ export function InfoScreen() {
       <View className="gap-3 px-4 pb-1">
         <LargeTitle
           title="Info"
-          trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
+          trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />}
         />
         <SegmentedControl label="Section" segments={SEGMENTS} value={segmentName} onChange={setSegmentName} />
       </View>

@@ -19,7 +19,9 @@ export function isEventPast(event: CalendarEvent, today: string): boolean {
 /** Returns the events that overlap the 12 months of the school year, in order of their start. */
 export function listSchoolYearEvents(events: CalendarEvent[], meta: ContentMeta): CalendarEvent[] {
   const yearStart = meta.schoolYearStart ?? `${meta.schoolYear.slice(0, 4)}-08-01`;
-  const nextYearStart = DateTime.fromISO(yearStart, { zone: 'utc' }).plus({ years: 1 }).toFormat('yyyy-MM-dd');
+  const nextYearStart = DateTime.fromISO(yearStart, { zone: 'utc', locale: 'en-US' })
+    .plus({ years: 1 })
+    .toFormat('yyyy-MM-dd');
   return events
     .filter((event) => event.startDate < nextYearStart && getEndDate(event) >= yearStart)
     .sort((first, second) => countDaysBetween(second.startDate, first.startDate));
