@@ -4,7 +4,7 @@ import { readSchemaVersion } from './migrations';
 import { getStorageFailure } from './storage-failure';
 
 /** Raise this when the shape of any cached value changes; the cache is then emptied and downloaded again. */
-const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 2;
 
 const HAS_KEY_PREFIX = 'substr(key, 1, length(?1)) = ?1';
 

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastOutlet } from './toast-outlet';
@@ -58,7 +58,7 @@ export function Screen({ footer, backdrop, children }: ScreenProps) {
 }
 
 /** The scrolling content of a screen that needs no virtualized list. */
-export function ScrollBody(props: ScrollViewProps) {
+export function ScrollBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
   return (
     <ScrollView

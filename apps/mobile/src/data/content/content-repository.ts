@@ -1,5 +1,6 @@
 import type { Content, Menu, MenuItem } from '@campus-helper/core/content/schema';
 import type { CacheDatabase } from '../../database/cache-database';
+import { groupBy } from '../group-by';
 
 const KEY_PREFIX = 'content/';
 const HALL_KEY_PREFIX = `${KEY_PREFIX}halls/`;
@@ -14,13 +15,20 @@ export interface ContentSections extends Pick<Content, 'buildings' | 'contacts' 
 export interface HallFood {
   items: MenuItem[];
   menus: Menu[];
+  /** The items of all `menus`. The import collects them, because a term's menus repeat each item many times. */
+  scheduledItemIds: string[];
 }
 
-function groupFoodByHall({ halls, menuItems, menus }: Content): Map<string, HallFood> {
-  const foodByHallId = new Map<string, HallFood>(halls.map((hall) => [hall.id, { items: [], menus: [] }]));
-  for (const item of menuItems) foodByHallId.get(item.hallId)?.items.push(item);
-  for (const menu of menus ?? []) foodByHallId.get(menu.hallId)?.menus.push(menu);
-  return foodByHallId;
+export function collectItemIds(menus: Menu[]): Set<string> {
+  const itemIds = new Set<string>();
+  for (const menu of menus) {
+    for (const itemId of menu.itemIds) itemIds.add(itemId);
+  }
+  return itemIds;
+}
+
+function buildHallFood(items: MenuItem[] = [], menus: Menu[] = []): HallFood {
+  return { items, menus, scheduledItemIds: [...collectItemIds(menus)] };
 }
 
 /** Replaces the cached content in one transaction. */
@@ -29,10 +37,14 @@ export async function importContent(cache: CacheDatabase, content: Content, fetc
   const halls = [...content.halls].sort((first, second) => first.sortOrder - second.sortOrder);
   const overview = { meta, campus, halls, hoursRules };
   const sections: ContentSections = { overview, buildings, contacts, calendarEvents, feedAccounts };
+  const itemsByHallId = groupBy(content.menuItems, (item) => item.hallId);
+  const menusByHallId = groupBy(content.menus ?? [], (menu) => menu.hallId);
 
   const valuesByKey = new Map<string, unknown>();
   for (const [name, section] of Object.entries(sections)) valuesByKey.set(KEY_PREFIX + name, section);
-  for (const [hallId, food] of groupFoodByHall(content)) valuesByKey.set(HALL_KEY_PREFIX + hallId, food);
+  for (const { id } of content.halls) {
+    valuesByKey.set(HALL_KEY_PREFIX + id, buildHallFood(itemsByHallId.get(id), menusByHallId.get(id)));
+  }
   await cache.replaceEntries(KEY_PREFIX, valuesByKey, fetchedAtMs);
 }
 
@@ -51,5 +63,9 @@ export async function readHallFood(cache: CacheDatabase, hallId: string): Promis
 
 export async function readAllFood(cache: CacheDatabase): Promise<HallFood> {
   const hallFoods = await cache.readValues<HallFood>(HALL_KEY_PREFIX);
-  return { items: hallFoods.flatMap((food) => food.items), menus: hallFoods.flatMap((food) => food.menus) };
+  return {
+    items: hallFoods.flatMap((food) => food.items),
+    menus: hallFoods.flatMap((food) => food.menus),
+    scheduledItemIds: hallFoods.flatMap((food) => food.scheduledItemIds),
+  };
 }

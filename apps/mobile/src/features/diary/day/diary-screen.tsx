@@ -2,8 +2,8 @@ import { addDays, getWeekday, listDates } from '@campus-helper/core/time/iso-dat
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { DateButton } from '../../../components/date-button';
 import type { DiaryData } from '../../../data/diary/diary-data';
 import { findGoal } from '../../../data/diary/goal-repository';
@@ -59,13 +59,19 @@ export function DiaryScreen({ initialDate }: { initialDate?: string }) {
   const [chosenDate, setChosenDate] = useState(initialDate);
   const date = chosenDate ?? today;
   const weekStart = addDays(date, -getWeekday(date));
-  const weekDates = listDates(weekStart, 7);
   const weekQuery = useDiaryPeriod(weekStart, addDays(weekStart, 6));
+  const week = weekQuery.data;
+  const days = useMemo(() => listCalorieDays(listDates(weekStart, 7), week ?? NO_DATA), [weekStart, week]);
+  const scrollView = useRef<ScrollView>(null);
 
-  function selectDate(newDate: string): void {
-    playHaptic('select');
-    setChosenDate(newDate === today ? undefined : newDate);
-  }
+  const selectDate = useCallback(
+    (newDate: string) => {
+      playHaptic('select');
+      setChosenDate(newDate === today ? undefined : newDate);
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    },
+    [today],
+  );
 
   return (
     <Screen>
@@ -73,20 +79,15 @@ export function DiaryScreen({ initialDate }: { initialDate?: string }) {
         title={<DateButton variant="title" date={date} onChange={selectDate} />}
         trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />}
       />
-      <WeekStrip
-        days={listCalorieDays(weekDates, weekQuery.data ?? NO_DATA)}
-        selectedDate={date}
-        today={today}
-        onSelect={selectDate}
-      />
-      <ScrollBody key={date}>
-        {!weekDates.includes(today) && (
+      <WeekStrip days={days} selectedDate={date} today={today} onSelect={selectDate} />
+      <ScrollBody ref={scrollView}>
+        {!days.some((day) => day.date === today) && (
           <View className="-my-1 items-center">
-            <Chip role="button" label="Back to today" onPress={() => setChosenDate(undefined)} />
+            <Chip role="button" label="Back to today" onPress={() => selectDate(today)} />
           </View>
         )}
-        {weekQuery.data ? (
-          <DayContent week={weekQuery.data} date={date} isToday={date === today} />
+        {week ? (
+          <DayContent week={week} date={date} isToday={date === today} />
         ) : (
           <DiaryPlaceholder query={weekQuery} />
         )}

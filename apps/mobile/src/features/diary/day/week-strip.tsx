@@ -1,4 +1,5 @@
 import { addDays } from '@campus-helper/core/time/iso-date';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
@@ -46,17 +47,17 @@ interface DayButtonProps {
   day: CalorieDay;
   isSelected: boolean;
   isToday: boolean;
-  onPress: () => void;
+  onSelect: (date: string) => void;
 }
 
-function DayButton({ day, isSelected, isToday, onPress }: DayButtonProps) {
+const DayButton = memo(function DayButton({ day, isSelected, isToday, onSelect }: DayButtonProps) {
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${formatDate(day.date, 'EEEE, MMMM d')}: ${describeDayCalories(day)}`}
       className="flex-1 items-center gap-1"
-      onPress={onPress}
+      onPress={() => onSelect(day.date)}
     >
       <Text
         variant="caption"
@@ -77,7 +78,7 @@ function DayButton({ day, isSelected, isToday, onPress }: DayButtonProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 interface WeekStripProps {
   days: CalorieDay[];
@@ -105,7 +106,7 @@ export function WeekStrip({ days, selectedDate, today, onSelect }: WeekStripProp
             day={day}
             isSelected={day.date === selectedDate}
             isToday={day.date === today}
-            onPress={() => onSelect(day.date)}
+            onSelect={onSelect}
           />
         ))}
       </View>

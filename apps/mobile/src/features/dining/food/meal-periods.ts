@@ -3,6 +3,8 @@ import type { CampusClock } from '@campus-helper/core/hours/campus-clock';
 import { listClosedLabels, listLabelHours } from '@campus-helper/core/hours/day-hours';
 import { MINUTES_PER_DAY, type Period } from '@campus-helper/core/hours/periods';
 
+export const MENU_DAY_COUNT = 7;
+
 export interface MealPeriod extends Period {
   label: string;
 }

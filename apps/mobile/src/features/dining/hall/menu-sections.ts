@@ -1,9 +1,9 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
 import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients';
+import { collectItemIds } from '../../../data/content/content-repository';
 import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
 import { groupBy } from '../../../data/group-by';
 import { createUnlistedSection, type FoodSection } from '../food/food-sections';
-import { collectItemIds } from '../food/menu-schedule';
 
 export const SORT_ORDERS = ['category', 'most-protein', 'fewest-calories', 'most-calories'] as const;
 

@@ -3,7 +3,6 @@ import type { HallFood } from '../../../data/content/content-repository';
 import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { useFoodIndex } from '../../../data/search/use-food-search';
 import { flattenSections } from '../food/food-sections';
-import { collectItemIds } from '../food/menu-schedule';
 import { formatInlineDayName } from '../hours/hours-text';
 import { listMenuSections, listResultSections, selectMenuItems } from './menu-sections';
 import type { MenuSelection } from './use-menu-selection';
@@ -21,7 +20,7 @@ export function useMenuRows({ food, selection, today, query }: MenuRowsInput) {
   const { date, dayMenus, mealLabel, sortOrder } = selection;
   const filter = useDietFilter();
   const index = useFoodIndex(query === null ? null : food.items);
-  const scheduledItemIds = useMemo(() => collectItemIds(food.menus), [food]);
+  const scheduledItemIds = useMemo(() => new Set(food.scheduledItemIds), [food]);
 
   const menuSections = useMemo(() => {
     const mealMenus = dayMenus.filter((menu) => menu.label === mealLabel);

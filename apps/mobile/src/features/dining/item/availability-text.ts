@@ -2,8 +2,7 @@ import type { Menu } from '@campus-helper/core/content/schema';
 import { getDayHours } from '@campus-helper/core/hours/day-hours';
 import { appliesToDate } from '@campus-helper/core/hours/schedule';
 import { listDates } from '@campus-helper/core/time/iso-date';
-import { listMealPeriods } from '../food/meal-periods';
-import { MENU_DAY_COUNT } from '../food/menu-schedule';
+import { listMealPeriods, MENU_DAY_COUNT } from '../food/meal-periods';
 import type { HallState } from '../hours/hall-state';
 import { formatInlineDayName } from '../hours/hours-text';
 

@@ -24,7 +24,8 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState<HallScope>('all');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const { rows, hiddenCount, isPending } = useDiningRows(hallStates, scope, query);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const { rows, hiddenCount, isPending } = useDiningRows({ hallStates, scope, query, isListLoaded });
   const position = useAllowedPosition();
   const listRef = useRef<FlashListRef<DiningRow>>(null);
   useScrollToTop(listRef);
@@ -77,6 +78,7 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}
+        onLoad={() => setIsListLoaded(true)}
       />
       {isFilterOpen && <DietFilterSheet onClose={() => setIsFilterOpen(false)} />}
     </>

@@ -1,6 +1,6 @@
 import type { Menu, MenuItem } from '@campus-helper/core/content/schema';
 import { appliesToDate } from '@campus-helper/core/hours/schedule';
-import { collectItemIds } from '../food/menu-schedule';
+import { collectItemIds } from '../../../data/content/content-repository';
 import type { HallState } from '../hours/hall-state';
 
 export interface RankedFood {

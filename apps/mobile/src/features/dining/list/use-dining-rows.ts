@@ -4,13 +4,20 @@ import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { useFavoriteIds } from '../../../data/favorites/use-favorites';
 import { useFoodIndex } from '../../../data/search/use-food-search';
 import { createTextIndexHook } from '../../../data/search/use-text-index';
-import { collectItemIds } from '../food/menu-schedule';
 import type { HallState } from '../hours/hall-state';
 import { listBrowseRows, listSearchRows, type DiningRow, type HallScope } from './dining-rows';
 import { listHallNames, searchDining, type HallName } from './dining-search';
 import { createFoodRanker } from './food-ranking';
 
 const useHallIndex = createTextIndexHook(({ name }: HallName) => [name]);
+
+interface DiningRowsInput {
+  hallStates: HallState[];
+  scope: HallScope;
+  query: string;
+  /** True once the list has drawn its first rows. */
+  isListLoaded: boolean;
+}
 
 interface DiningRows {
   rows: DiningRow[];
@@ -21,17 +28,18 @@ interface DiningRows {
 }
 
 /** Returns the search results for `query`, or the halls and favorites of `scope` when it is empty. */
-export function useDiningRows(hallStates: HallState[], scope: HallScope, query: string): DiningRows {
+export function useDiningRows({ hallStates, scope, query, isListLoaded }: DiningRowsInput): DiningRows {
   const overview = useContentSection('overview');
-  const food = useAllFood();
+  const favoriteItemIds = useFavoriteIds('item');
+  // The halls appear first, unless the rows already need food.
+  const food = useAllFood({ enabled: isListLoaded || query !== '' || favoriteItemIds.length > 0 });
   const hallNames = useMemo(() => overview && listHallNames(overview.halls, overview.hoursRules), [overview]);
   const hallIndex = useHallIndex(hallNames);
   const foodIndex = useFoodIndex(food?.items);
   const filter = useDietFilter();
   const favoriteHallIds = useFavoriteIds('hall');
-  const favoriteItemIds = useFavoriteIds('item');
 
-  const scheduledItemIds = useMemo(() => collectItemIds(food?.menus ?? []), [food]);
+  const scheduledItemIds = useMemo(() => new Set(food?.scheduledItemIds), [food]);
   const rankFood = useMemo(
     () => createFoodRanker(hallStates, food?.menus ?? [], scheduledItemIds),
     [hallStates, food, scheduledItemIds],
