@@ -3,13 +3,11 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Salad from 'lucide-react-native/icons/salad';
 import { useWindowDimensions, View } from 'react-native';
+import { ActionTile } from '../../../components/action-tile';
 import { MEAL_LABELS, MEALS, type Meal } from '../../../data/diary/meals';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
-import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
-import { Touchable } from '../../../ui/touchable';
 
 /** In a shorter window, the message would push "Browse dining" off the screen. */
 const MIN_WINDOW_HEIGHT_FOR_MESSAGE = 640;
@@ -26,18 +24,13 @@ export function EmptyDay({ isToday, onAddToMeal, onAddCustomFood }: EmptyDayProp
     <>
       <View className="flex-row flex-wrap gap-2">
         {MEALS.map((meal) => (
-          <Touchable
+          <ActionTile
             key={meal}
-            role="button"
+            icon={Plus}
+            label={MEAL_LABELS[meal]}
             aria-label={`Add to ${meal}`}
-            className="min-w-[22%] grow items-center gap-1 rounded-button bg-surface px-1 py-2.5"
             onPress={() => onAddToMeal(meal)}
-          >
-            <Icon icon={Plus} color="accent" />
-            <Text variant="caption" weight="semibold" color="accent">
-              {MEAL_LABELS[meal]}
-            </Text>
-          </Touchable>
+          />
         ))}
       </View>
 

@@ -1,8 +1,8 @@
 import { needsReview } from '@campus-helper/core/nutrition/nutrients';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { LogButton } from '../../../components/log-button';
 import { useLogFood } from '../../../components/use-log-food';
 import { useContentSection } from '../../../data/content/use-content';
 import {
@@ -13,8 +13,8 @@ import {
   type FoodSnapshot,
 } from '../../../data/diary/entry';
 import type { PortionChoice } from '../../../data/diary/portion-choice';
+import { joinDetails } from '../../../format/details';
 import { formatDecimal, formatInteger } from '../../../format/numbers';
-import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { formatSource } from '../entry-text';
@@ -29,7 +29,7 @@ function useFoodSnapshot(food: PickerFood): FoodSnapshot {
 
 function formatDetails(snapshot: FoodSnapshot): string {
   const caloriesText = snapshot.calories === null ? 'Calories not listed' : `${formatInteger(snapshot.calories)} kcal`;
-  return [formatSource(snapshot), caloriesText, snapshot.servingText].filter(Boolean).join(' · ');
+  return joinDetails([formatSource(snapshot), caloriesText, snapshot.servingText]);
 }
 
 function ServingsBadge({ servings }: { servings: number }) {
@@ -77,10 +77,9 @@ export const PickerFoodRow = memo(function PickerFoodRow({ food, date, meal, mea
         <ItemAllergenFlag itemId={getSourceItemId(snapshot)} />
       </Touchable>
       <View>
-        <IconButton
-          icon={Plus}
-          label={snapshot.hallName ? `Log ${snapshot.name} from ${snapshot.hallName}` : `Log ${snapshot.name}`}
-          variant="accent"
+        <LogButton
+          foodName={snapshot.name}
+          hallName={snapshot.hallName}
           onPress={
             food.kind === 'item' && needsReview(food.item) ? openFood : () => void logFood(snapshot, { date, meal })
           }

@@ -41,7 +41,7 @@ const EMPTY_TABS = {
   custom: { icon: SquarePen, title: 'No custom foods yet', message: 'Add a food once and it’s here next time.' },
 };
 
-function ActionTile({ icon, label, onPress }: Action & { icon: LucideIcon }) {
+function ShortcutButton({ icon, label, onPress }: Action & { icon: LucideIcon }) {
   return (
     <Touchable
       role="button"
@@ -89,10 +89,10 @@ export const PickerList = memo(function PickerList({ history, query, date, meal,
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const header = (
-    <View className={`gap-2 ${rows?.[0]?.kind === 'heading' ? '' : 'pb-3'}`}>
+    <View className={`gap-2 ${rows?.[0]?.type === 'heading' ? '' : 'pb-3'}`}>
       <View className="flex-row flex-wrap gap-2">
-        <ActionTile icon={Copy} label="Copy a meal" onPress={openCopyMeal} />
-        <ActionTile icon={SquarePen} label="Custom food" onPress={openCustomFood} />
+        <ShortcutButton icon={Copy} label="Copy a meal" onPress={openCopyMeal} />
+        <ShortcutButton icon={SquarePen} label="Custom food" onPress={openCustomFood} />
       </View>
       <SegmentedControl label="Foods" segments={TAB_SEGMENTS} value={tab} onChange={setTab} />
     </View>
@@ -109,16 +109,16 @@ export const PickerList = memo(function PickerList({ history, query, date, meal,
       ref={list}
       data={rows ?? []}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
+      getItemType={(row) => row.type}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={isSearching ? null : header}
       ListEmptyComponent={rows ? emptyState : <ListSkeleton />}
       renderItem={({ item: row }) =>
-        row.kind === 'heading' ? (
+        row.type === 'heading' ? (
           <SectionLabel title={row.title} />
         ) : (
           <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-            <PickerFoodRow food={row.food} date={date} meal={meal} mealEntries={mealEntries} />
+            <PickerFoodRow food={row.item} date={date} meal={meal} mealEntries={mealEntries} />
           </CardSegment>
         )
       }

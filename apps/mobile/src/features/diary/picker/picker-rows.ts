@@ -2,22 +2,26 @@ import type { MenuItem } from '@campus-helper/core/content/schema';
 import { getFoodKey, type DiaryEntry } from '../../../data/diary/entry';
 import type { FoodHistory } from '../../../data/diary/history-repository';
 import type { Meal } from '../../../data/diary/meals';
+import type { FoodSection, SectionRow } from '../../../data/food-sections';
 
 const MAX_RESULT_COUNT = 100;
 
 export type PickerTab = 'recent' | 'frequent' | 'favorites' | 'custom';
 
 /** A menu item with its current values, or the last entry of a custom food or of an item that has left the menus. */
-export type PickerFood = { kind: 'item'; item: MenuItem } | { kind: 'entry'; entry: DiaryEntry };
+export type PickerFood = { id: string } & ({ kind: 'item'; item: MenuItem } | { kind: 'entry'; entry: DiaryEntry });
 
-export interface PickerSection {
-  title?: string;
-  foods: PickerFood[];
+type PickerSection = FoodSection<PickerFood>;
+
+export type PickerRow = SectionRow<PickerFood>;
+
+function createItemFood(item: MenuItem): PickerFood {
+  return { kind: 'item', id: `item:${item.id}`, item };
 }
 
-export type PickerRow = { key: string } & (
-  { kind: 'heading'; title: string } | { kind: 'food'; food: PickerFood; isFirst: boolean; isLast: boolean }
-);
+function createEntryFood(entry: DiaryEntry): PickerFood {
+  return { kind: 'entry', id: `entry:${entry.id}`, entry };
+}
 
 interface FoodSources {
   history: FoodHistory;
@@ -30,7 +34,7 @@ export function listTabSections(tab: PickerTab, meal: Meal, sources: FoodSources
 
   function resolveFood(entry: DiaryEntry): PickerFood {
     const item = entry.itemId === null ? undefined : itemsById?.get(entry.itemId);
-    return item ? { kind: 'item', item } : { kind: 'entry', entry };
+    return item ? createItemFood(item) : createEntryFood(entry);
   }
 
   switch (tab) {
@@ -39,18 +43,19 @@ export function listTabSections(tab: PickerTab, meal: Meal, sources: FoodSources
       const otherEntries = history.recent.filter((entry) => !mealKeys.has(getFoodKey(entry)));
       return [
         {
+          key: 'meal',
           title: meal === 'snack' ? 'Recent snacks' : `Recent at ${meal}`,
-          foods: history.recentAtMeal.map(resolveFood),
+          items: history.recentAtMeal.map(resolveFood),
         },
-        { title: 'From other meals', foods: otherEntries.map(resolveFood) },
+        { key: 'other', title: 'From other meals', items: otherEntries.map(resolveFood) },
       ];
     }
     case 'frequent':
-      return [{ foods: history.frequent.map(resolveFood) }];
+      return [{ key: tab, items: history.frequent.map(resolveFood) }];
     case 'favorites':
-      return [{ foods: favoriteIds.flatMap((id) => itemsById?.get(id) ?? []).map((item) => ({ kind: 'item', item })) }];
+      return [{ key: tab, items: favoriteIds.flatMap((id) => itemsById?.get(id) ?? []).map(createItemFood) }];
     case 'custom':
-      return [{ foods: history.custom.map(resolveFood) }];
+      return [{ key: tab, items: history.custom.map(resolveFood) }];
   }
 }
 
@@ -63,21 +68,11 @@ export function listSearchSections(
   const loggedIds = new Set([...history.recent, ...history.frequent].map((entry) => entry.itemId));
   const rankedItems = [...items.filter(({ id }) => loggedIds.has(id)), ...items.filter(({ id }) => !loggedIds.has(id))];
   return [
-    { title: 'Your custom foods', foods: customEntries.map((entry) => ({ kind: 'entry', entry })) },
+    { key: 'custom', title: 'Your custom foods', items: customEntries.map(createEntryFood) },
     {
+      key: 'campus',
       title: items.length > MAX_RESULT_COUNT ? `Campus dining · best ${MAX_RESULT_COUNT} matches` : 'Campus dining',
-      foods: rankedItems.slice(0, MAX_RESULT_COUNT).map((item) => ({ kind: 'item', item })),
+      items: rankedItems.slice(0, MAX_RESULT_COUNT).map(createItemFood),
     },
   ];
-}
-
-/** Flattens the sections for a virtualized list, leaving out the empty ones. */
-export function buildPickerRows(sections: PickerSection[]): PickerRow[] {
-  return sections.flatMap(({ title, foods }) => {
-    const foodRows = foods.map((food, index): PickerRow => {
-      const key = food.kind === 'item' ? `item:${food.item.id}` : `entry:${food.entry.id}`;
-      return { kind: 'food', key, food, isFirst: index === 0, isLast: index === foods.length - 1 };
-    });
-    return title && foods.length > 0 ? [{ kind: 'heading', key: title, title }, ...foodRows] : foodRows;
-  });
 }

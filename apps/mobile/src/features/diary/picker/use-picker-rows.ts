@@ -4,9 +4,10 @@ import type { DiaryEntry } from '../../../data/diary/entry';
 import type { FoodHistory } from '../../../data/diary/history-repository';
 import type { Meal } from '../../../data/diary/meals';
 import { useFavoriteIds } from '../../../data/favorites/use-favorites';
+import { flattenSections } from '../../../data/food-sections';
 import { useFoodSearch } from '../../../data/search/use-food-search';
 import { createTextIndexHook } from '../../../data/search/use-text-index';
-import { buildPickerRows, listSearchSections, listTabSections, type PickerRow, type PickerTab } from './picker-rows';
+import { listSearchSections, listTabSections, type PickerRow, type PickerTab } from './picker-rows';
 
 const useCustomFoodIndex = createTextIndexHook((entry: DiaryEntry) => [entry.name]);
 
@@ -20,9 +21,9 @@ export function usePickerRows(history: FoodHistory, meal: Meal, tab: PickerTab, 
   return useMemo(() => {
     if (food === undefined) return null;
     if (query === '') {
-      return buildPickerRows(listTabSections(tab, meal, { history, favoriteIds, itemsById: food?.itemsById }));
+      return flattenSections(listTabSections(tab, meal, { history, favoriteIds, itemsById: food?.itemsById }));
     }
     if (!matchingItems || !customFoodIndex) return null;
-    return buildPickerRows(listSearchSections(customFoodIndex.findMatches(query), matchingItems, history));
+    return flattenSections(listSearchSections(customFoodIndex.findMatches(query), matchingItems, history));
   }, [food, query, tab, meal, history, favoriteIds, matchingItems, customFoodIndex]);
 }

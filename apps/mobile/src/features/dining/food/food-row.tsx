@@ -2,16 +2,15 @@ import type { MenuItem } from '@campus-helper/core/content/schema';
 import type { OpenStatus } from '@campus-helper/core/hours/open-status';
 import { needsReview } from '@campus-helper/core/nutrition/nutrients';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AllergenFlag } from '../../../components/allergen-flag';
+import { LogButton } from '../../../components/log-button';
 import { useLogFood } from '../../../components/use-log-food';
 import { getAllergenWarning } from '../../../data/diet/diet-filter';
 import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { useFavoriteIds } from '../../../data/favorites/use-favorites';
 import { CardSegment, type CardPosition } from '../../../ui/card';
-import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { STATUS_LABELS } from '../hours/hours-text';
@@ -60,10 +59,9 @@ export const FoodRow = memo(function FoodRow({ item, hallName, hallStatusKind, i
           </Text>
           <AllergenFlag item={item} />
         </Touchable>
-        <IconButton
-          icon={Plus}
-          label={hallName ? `Log ${item.name} from ${hallName}` : `Log ${item.name}`}
-          variant="accent"
+        <LogButton
+          foodName={item.name}
+          hallName={hallName}
           onPress={needsReview(item) ? openItem : () => void logMenuItem(item)}
         />
       </View>

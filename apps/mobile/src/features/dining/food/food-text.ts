@@ -1,5 +1,6 @@
 import type { MenuItem } from '@campus-helper/core/content/schema';
 import { hasImplausibleCalories, NUTRIENT_KEYS } from '@campus-helper/core/nutrition/nutrients';
+import { joinDetails } from '../../../format/details';
 import { formatInteger } from '../../../format/numbers';
 
 export function hasNutrition(item: MenuItem): boolean {
@@ -8,11 +9,6 @@ export function hasNutrition(item: MenuItem): boolean {
 
 export function formatPrice(price: number): string {
   return `$${price.toFixed(2)}`;
-}
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function formatCalories(item: MenuItem): string {

@@ -6,25 +6,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { ActionTile } from '../../../components/action-tile';
 import { useCallPhone } from '../../../components/use-call-phone';
-import { Icon, type LucideIcon } from '../../../ui/icon';
-import { Text } from '../../../ui/text';
-import { Touchable, type TouchableProps } from '../../../ui/touchable';
-
-function ActionTile({ icon, label, ...props }: { icon: LucideIcon; label: string } & Omit<TouchableProps, 'role'>) {
-  return (
-    <Touchable
-      role="button"
-      className="min-w-[24%] grow items-center gap-1 rounded-button bg-surface px-1 py-2.5"
-      {...props}
-    >
-      <Icon icon={icon} color="accent" />
-      <Text variant="caption" weight="semibold" color="accent">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 export const HallActions = memo(function HallActions({ hall }: { hall: Hall }) {
   const callPhone = useCallPhone();

@@ -8,7 +8,7 @@ import { Screen } from '../../../ui/screen';
 import { DietFilterSheet } from '../food/diet-filter-sheet';
 import { DietFilterSummary } from '../food/diet-filter-summary';
 import { FoodRow } from '../food/food-row';
-import type { FoodListRow, HeadingListRow } from '../food/food-sections';
+import type { SectionRow } from '../../../data/food-sections';
 import { AllHiddenState, NoResultsState } from '../food/no-food-states';
 import { RowList } from '../food/row-list';
 import type { HallState } from '../hours/hall-state';
@@ -26,8 +26,6 @@ const TITLE_HEIGHT = 40;
 /** A menu with fewer sections is quicker to scroll through than to jump in. */
 const MIN_JUMP_SECTION_COUNT = 5;
 
-type MenuRow = HeadingListRow | FoodListRow;
-
 export function HallDetail({ hallState, food }: { hallState: HallState; food: HallFood }) {
   const { hall, today } = hallState;
   const [query, setQuery] = useState<string | null>(null);
@@ -36,7 +34,7 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
   const [jumpOriginKey, setJumpOriginKey] = useState<string | null>(null);
   const selection = useMenuSelection(hallState, food.menus);
   const { rows, hiddenCount } = useMenuRows({ food, selection, today, query });
-  const listRef = useRef<FlashListRef<MenuRow>>(null);
+  const listRef = useRef<FlashListRef<SectionRow>>(null);
   const isSearching = query !== null;
   const hasItems = food.items.length > 0;
   const headings = rows.filter((row) => row.type === 'heading');
@@ -51,7 +49,7 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
     void listRef.current?.scrollToIndex({ index: rows.findIndex((row) => row.key === key), animated: false });
   }
 
-  function renderRow({ item: row }: { item: MenuRow }) {
+  function renderRow({ item: row }: { item: SectionRow }) {
     if (row.type === 'food') return <FoodRow item={row.item} isFirst={row.isFirst} isLast={row.isLast} />;
     const canJump = headings.length >= MIN_JUMP_SECTION_COUNT;
     return <MenuHeading row={row} onJump={canJump ? () => setJumpOriginKey(row.key) : undefined} />;

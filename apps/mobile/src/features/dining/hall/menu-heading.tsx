@@ -1,7 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import { View } from 'react-native';
 import { IconButton } from '../../../ui/icon-button';
-import type { HeadingListRow } from '../food/food-sections';
+import type { HeadingListRow } from '../../../data/food-sections';
 import { SectionHeading } from '../food/section-heading';
 
 interface MenuHeadingProps {

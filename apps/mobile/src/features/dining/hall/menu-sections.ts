@@ -3,7 +3,7 @@ import { hasImplausibleCalories } from '@campus-helper/core/nutrition/nutrients'
 import { collectItemIds } from '../../../data/content/content-repository';
 import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
 import { groupBy } from '../../../data/group-by';
-import { createUnlistedSection, type FoodSection } from '../food/food-sections';
+import { createUnlistedSection, type FoodSection } from '../../../data/food-sections';
 
 export const SORT_ORDERS = ['category', 'most-protein', 'fewest-calories', 'most-calories'] as const;
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { HallFood } from '../../../data/content/content-repository';
 import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { useFoodIndex } from '../../../data/search/use-food-search';
-import { flattenSections } from '../food/food-sections';
+import { flattenSections } from '../../../data/food-sections';
 import { formatInlineDayName } from '../hours/hours-text';
 import { listMenuSections, listResultSections, selectMenuItems } from './menu-sections';
 import type { MenuSelection } from './use-menu-selection';

@@ -3,6 +3,7 @@ import type { CampusClock } from '@campus-helper/core/hours/campus-clock';
 import { getDayHours, type DayHours } from '@campus-helper/core/hours/day-hours';
 import { getOpenStatus, type OpenStatus } from '@campus-helper/core/hours/open-status';
 import { MINUTES_PER_DAY } from '@campus-helper/core/hours/periods';
+import { groupBy } from '../../../data/group-by';
 
 export interface HallSchedule {
   hall: Hall;
@@ -19,9 +20,8 @@ export interface HallState extends HallSchedule {
 }
 
 export function listHallSchedules(halls: Hall[], hoursRules: HoursRule[]): HallSchedule[] {
-  const schedulesByHallId = new Map<string, HallSchedule>(halls.map((hall) => [hall.id, { hall, rules: [] }]));
-  for (const rule of hoursRules) schedulesByHallId.get(rule.hallId)?.rules.push(rule);
-  return [...schedulesByHallId.values()];
+  const rulesByHallId = groupBy(hoursRules, (rule) => rule.hallId);
+  return halls.map((hall) => ({ hall, rules: rulesByHallId.get(hall.id) ?? [] }));
 }
 
 export function getHallState({ hall, rules }: HallSchedule, clock: CampusClock): HallState {

@@ -3,10 +3,10 @@ import { filterItems, type DietFilter } from '../../../data/diet/diet-filter';
 import {
   createUnlistedSection,
   flattenSections,
-  type FoodListRow,
   type FoodSection,
   type HeadingListRow,
-} from '../food/food-sections';
+  type SectionRow,
+} from '../../../data/food-sections';
 import type { HallState } from '../hours/hall-state';
 import type { SearchMatches } from './dining-search';
 import type { FoodRanker, RankedFood } from './food-ranking';
@@ -26,7 +26,7 @@ export interface HallListRow {
   isLast: boolean;
 }
 
-export type DiningRow = HallListRow | HeadingListRow | FoodListRow;
+export type DiningRow = HallListRow | SectionRow;
 
 const HALLS_HEADING: HeadingListRow = { type: 'heading', key: 'heading:halls', title: 'Halls' };
 

@@ -1,11 +1,12 @@
 import type { MenuItem } from '@campus-helper/core/content/schema';
 
-export interface FoodSection {
+export interface FoodSection<Item = MenuItem> {
   /** Unique within a list. */
   key: string;
-  title: string;
+  /** Without one, the section has no heading. */
+  title?: string;
   note?: string;
-  items: MenuItem[];
+  items: Item[];
 }
 
 export interface HeadingListRow {
@@ -15,13 +16,15 @@ export interface HeadingListRow {
   note?: string;
 }
 
-export interface FoodListRow {
+interface FoodListRow<Item = MenuItem> {
   type: 'food';
   key: string;
-  item: MenuItem;
+  item: Item;
   isFirst: boolean;
   isLast: boolean;
 }
+
+export type SectionRow<Item = MenuItem> = HeadingListRow | FoodListRow<Item>;
 
 export function createUnlistedSection(items: MenuItem[]): FoodSection {
   return {
@@ -33,10 +36,10 @@ export function createUnlistedSection(items: MenuItem[]): FoodSection {
 }
 
 /** Returns the rows of a virtualized list. An empty section has none. */
-export function flattenSections(sections: FoodSection[]): (HeadingListRow | FoodListRow)[] {
-  const rows: (HeadingListRow | FoodListRow)[] = [];
+export function flattenSections<Item extends { id: string }>(sections: FoodSection<Item>[]): SectionRow<Item>[] {
+  const rows: SectionRow<Item>[] = [];
   for (const { key, title, note, items } of sections) {
-    if (items.length > 0) rows.push({ type: 'heading', key: `heading:${key}`, title, note });
+    if (title !== undefined && items.length > 0) rows.push({ type: 'heading', key: `heading:${key}`, title, note });
     items.forEach((item, index) => {
       rows.push({
         type: 'food',
