@@ -4,7 +4,7 @@ import { goals } from '../../database/user-schema';
 export type DatedGoal = typeof goals.$inferSelect;
 export type Goal = Omit<DatedGoal, 'startDate'>;
 
-export const DEFAULT_GOAL: Goal = { calories: 2000, proteinG: null, carbsG: null, fatG: null };
+const DEFAULT_GOAL: Goal = { calories: 2000, proteinG: null, carbsG: null, fatG: null };
 
 /** Returns every goal, the oldest first. */
 export async function readGoals({ orm }: UserDatabase): Promise<DatedGoal[]> {

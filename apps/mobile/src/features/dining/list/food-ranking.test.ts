@@ -2,7 +2,7 @@ import type { HoursRule, Menu } from '@campus-helper/core/content/schema';
 import { expect, test } from 'vitest';
 import { buildCampusClock } from '../../../../../../test/builders/campus-clock';
 import { buildDailyRules, buildHall, buildMenu, buildMenuItem } from '../../../../../../test/builders/content';
-import { collectItemIds } from '../food/menu-schedule';
+import { collectItemIds } from '../../../data/content/content-repository';
 import { getHallState } from '../hours/hall-state';
 import { createFoodRanker } from './food-ranking';
 
