@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from './button';
 import { Icon, type LucideIcon } from './icon';
 import type { Action } from './notice';
 import { Text } from './text';
+
+/** In a shorter window, the state is compact so that its action stays in view. */
+const MIN_SPACIOUS_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -15,10 +18,15 @@ interface EmptyStateProps {
 
 /** The empty, error or offline state of a screen. Put it in a list or a `ScrollBody`, so that large text scrolls. */
 export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < MIN_SPACIOUS_HEIGHT;
   return (
-    <View className="w-full max-w-[400px] grow items-center justify-center self-center px-6 pb-16 pt-10">
-      <View className="size-[88px] items-center justify-center rounded-full bg-accentSurface">
-        <Icon icon={icon} color="accent" size={38} strokeWidth={1.75} />
+    <View
+      className={`w-full max-w-[400px] grow items-center justify-center self-center ${isCompact ? 'p-2' : 'px-6 pb-16 pt-10'}`}
+    >
+      <View
+        className={`items-center justify-center rounded-full bg-accentSurface ${isCompact ? 'mb-3 size-14' : 'mb-5 size-[88px]'}`}
+      >
+        <Icon icon={icon} color="accent" size={isCompact ? 26 : 38} strokeWidth={1.75} />
       </View>
       {/* The break strategies keep a single word off the last line. */}
       <Text
@@ -26,7 +34,7 @@ export function EmptyState({ icon, title, message, action, secondaryAction }: Em
         role="heading"
         lineBreakStrategyIOS="push-out"
         textBreakStrategy="balanced"
-        className="mt-5 max-w-[290px] text-balance text-center"
+        className="max-w-[290px] text-balance text-center"
       >
         {title}
       </Text>

@@ -19,6 +19,8 @@ export function useScrollProps() {
     contentContainerStyle: { paddingHorizontal: SCREEN_MARGIN, paddingBottom },
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
+    // A hardware keyboard can then scroll content that has no control.
+    tabIndex: 0,
   } as const;
 }
 

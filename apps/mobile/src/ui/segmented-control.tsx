@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             }}
           >
             <View
-              className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-raisedSurface' : ''}`}
+              className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-[11px] p-1 ${isSelected ? 'bg-raisedSurface' : ''}`}
             >
               {segment.icon && <Icon icon={segment.icon} color={color} size={16} />}
               <Text variant="secondary" weight="semibold" color={color}>

@@ -50,7 +50,7 @@ export function AboutScreen() {
   return (
     <Screen>
       <NavigationBar title="About" />
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <View className="items-center pt-2">
           <Image source={appIcon} alt="" aria-hidden style={ICON_STYLE} />
           <Text variant="title" className="mt-3">
