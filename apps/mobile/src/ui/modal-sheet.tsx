@@ -31,7 +31,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
         <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           <View
-            className="w-full max-w-[680px] shrink self-center rounded-t-sheet bg-background"
+            className="w-full max-w-[680px] shrink self-center rounded-t-sheet border border-b-0 border-border bg-background"
             style={{ paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }}
             // The escape gesture reaches only a native ancestor of the focused element.
             collapsable={false}

@@ -42,7 +42,7 @@ function ProfileLinks({ accounts }: { accounts: FeedAccount[] }) {
   const xAccounts = accounts.filter((account) => !account.feedUrl);
   if (xAccounts.length === 0) return null;
   return (
-    <View className="-mt-14">
+    <View>
       <SectionLabel title="Campus accounts on X" />
       <RowCard>
         {xAccounts.map(({ handle, displayName }) => (
