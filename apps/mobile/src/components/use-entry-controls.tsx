@@ -15,7 +15,14 @@ export function useEntryControls(choice: PortionChoice, onChange: (choice: Porti
   const [heightInFooter, setHeightInFooter] = useState(0);
   const controls = <EntryControls choice={choice} onChange={onChange} />;
   if (heightInFooter > maxHeight) {
-    return { footerControls: null, bodyControls: <Card className="p-4">{controls}</Card> };
+    return {
+      footerControls: null,
+      bodyControls: (
+        <Card testID="body-controls" className="p-4">
+          {controls}
+        </Card>
+      ),
+    };
   }
   return {
     footerControls: <View onLayout={(event) => setHeightInFooter(event.nativeEvent.layout.height)}>{controls}</View>,

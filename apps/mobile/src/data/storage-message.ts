@@ -3,7 +3,7 @@ import { getStorageFailure, type StorageFailure } from '../database/storage-fail
 const MESSAGES: Record<StorageFailure, string> = {
   'disk-full': 'Your phone is out of storage. Free up some space and try again.',
   damaged:
-    'Your saved data can’t be read, but it hasn’t been erased. Restart your phone. If that doesn’t help, reinstall the app, which erases it, and restore a backup in Settings.',
+    'Your saved data can’t be read. Restart your phone. If that fails, reinstall the app (this erases your data) and restore a backup.',
   'newer-version': 'Your data was saved by a newer version of Campus Helper. Update the app to open it.',
   unknown: 'Your phone’s storage didn’t respond. Please try again.',
 };

@@ -2,6 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { launchWithDiary, readStoredDiary, swipeEntry } from '../../../../../test/app/diary-actions';
+import { listRenderedControls } from '../../../../../test/app/rendered-controls';
 import { advanceTime, launchApp } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl } from '../../../../../test/app/user-actions';
 import { buildContent } from '../../../../../test/builders/content';
@@ -130,6 +131,14 @@ describe('the day', () => {
     await pressControl('radio', /^Tuesday/);
 
     expect(screen.getByText('Tomato Soup')).toBeOnTheScreen();
+  });
+
+  test('renders only the two days of the week strip whose selection changes', async () => {
+    await launchWithDiary({ entries: [SOUP] });
+
+    const labels = await listRenderedControls('radio', () => pressControl('radio', /^Tuesday/));
+
+    expect(labels).toEqual([expect.stringMatching(/^Tuesday/), expect.stringMatching(/^Wednesday/)]);
   });
 
   test('shows today for a link with an invalid date', async () => {

@@ -1,6 +1,6 @@
 import type { Content, MenuItem } from '@campus-helper/core/content/schema';
 import { describe, expect, test } from '@jest/globals';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { listTexts } from '../../../../../test/app/list-order';
 import { launchApp } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl } from '../../../../../test/app/user-actions';
@@ -207,7 +207,14 @@ describe('the plus on a menu row', () => {
     await pressButton('Log Chicken Wrap');
 
     expect(screen.getByText('Added Chicken Wrap to lunch')).toBeOnTheScreen();
+  });
+
+  test('updates the diary button on Dining', async () => {
+    await openHall();
+    await pressButton('Log Chicken Wrap');
+
     await pressButton('Back');
+
     expect(screen.getByRole('button', { name: 'My diary, 450 of 2,000 kcal' })).toBeOnTheScreen();
   });
 
@@ -248,6 +255,14 @@ describe('item detail', () => {
     for (const text of ['per 1 wrap', '450 kcal', '30 g', '42 g', '4 g', '18 g', 'Not listed', '900 mg']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('moves the controls out of the footer when large text makes them tall', async () => {
+    await openItem({});
+
+    fireEvent(screen.getByText('1 serving'), 'layout', { nativeEvent: { layout: { height: 400 } } });
+
+    expect(within(screen.getByTestId('body-controls')).getByText('1 serving')).toBeOnTheScreen();
   });
 
   test('shows 0 kcal for an item with calories 0', async () => {
@@ -293,14 +308,22 @@ describe('item detail', () => {
     expect(screen.queryByText('Vegan')).not.toBeOnTheScreen();
   });
 
-  test('leads to the item’s hall, with Dining behind it', async () => {
+  test('leads to the item’s hall', async () => {
     await openHall();
     await pressButton(/^Chicken Wrap/);
 
     await pressButton(/^Always on the menu/);
+
     expect(screen).toHavePathname(HALL_URL);
+  });
+
+  test('opens no second copy of the hall that it came from', async () => {
+    await openHall();
+    await pressButton(/^Chicken Wrap/);
+    await pressButton(/^Always on the menu/);
 
     await pressButton('Back');
+
     expect(screen).toHavePathname('/');
   });
 });

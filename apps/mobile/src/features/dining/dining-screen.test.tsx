@@ -2,8 +2,9 @@ import type { HoursRule } from '@campus-helper/core/content/schema';
 import { MINUTE_MS } from '@campus-helper/core/time/durations';
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
+import { NETWORK_FAULTS } from '../../../../../test/app/fake-backend';
 import { listTexts } from '../../../../../test/app/list-order';
-import { listRenderedButtons } from '../../../../../test/app/rendered-buttons';
+import { listRenderedControls } from '../../../../../test/app/rendered-controls';
 import { advanceTime, launchApp, TestPhone } from '../../../../../test/app/test-phone';
 import { enterText, pressButton, pressControl, pullToRefresh } from '../../../../../test/app/user-actions';
 import {
@@ -264,7 +265,7 @@ describe('render counts', () => {
   test('a minute tick renders only the row whose countdown changes', async () => {
     await launchApp({ content: TWO_HALLS, time: '2026-12-02T20:30' });
 
-    const labels = await listRenderedButtons(() => advanceTime(MINUTE_MS));
+    const labels = await listRenderedControls('button', () => advanceTime(MINUTE_MS));
 
     expect(labels).toEqual([expect.stringMatching(/^The Commons, .*29 min/)]);
   });
@@ -284,19 +285,26 @@ describe('render counts', () => {
     await launchApp({ content: TWO_HALLS });
     await enterText(SEARCH_LABEL, 'chick');
 
-    const labels = await listRenderedButtons(() => enterText(SEARCH_LABEL, 'chicke'));
+    const labels = await listRenderedControls('button', () => enterText(SEARCH_LABEL, 'chicke'));
 
     expect(labels).not.toContainEqual(expect.stringContaining('Chicken'));
   });
 });
 
 describe('freshness and failures', () => {
-  test('offers a refresh that finds a closure when the last check was before 06:00', async () => {
+  test('says when the hours were last checked if that was before 06:00', async () => {
+    const phone = await launchApp({ time: '2026-12-01T22:00' });
+
+    await phone.resumeAt('2026-12-02T08:00');
+
+    expect(screen.getByText('Hours last checked yesterday, 10 PM')).toBeOnTheScreen();
+  });
+
+  test('finds a new closure with the refresh that it offers', async () => {
     const phone = await launchApp({ time: '2026-12-01T22:00' });
     const content = buildContent({ hoursRules: buildDailyRules({ closedNote: 'Closed for snow' }) });
     phone.backend.publishContent({ ...content, meta: { ...content.meta, version: 2 } });
     await phone.resumeAt('2026-12-02T08:00');
-    expect(screen.getByText('Hours last checked yesterday, 10 PM')).toBeOnTheScreen();
 
     await pressButton('Refresh');
 
@@ -311,6 +319,18 @@ describe('freshness and failures', () => {
     await pullToRefresh();
 
     expect(screen.getByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+    expect(getCommonsRow()).toBeOnTheScreen();
+  });
+
+  test.each(NETWORK_FAULTS)('loads with "Try again" after a first run met the fault "%s"', async (fault) => {
+    const phone = new TestPhone();
+    phone.backend.fault = fault;
+    await phone.launchApp();
+    await advanceTime(30_000);
+    phone.backend.fault = null;
+
+    await pressButton('Try again');
+
     expect(getCommonsRow()).toBeOnTheScreen();
   });
 

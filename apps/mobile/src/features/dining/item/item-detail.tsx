@@ -37,7 +37,7 @@ export function ItemDetail({ item, hallState, menus, initialChoice }: ItemDetail
   const { logMenuItem } = useLogFood();
   // A warning about the user's own allergens comes before the numbers, where even a small phone shows it.
   const hasAllergenWarning = getAllergenWarning(item, useDietFilter()) !== null;
-  const totalCalories = item.calories != null && `${formatInteger(item.calories * (choice.servings ?? 1))} kcal`;
+  const totalCalories = item.calories != null && `${formatInteger(item.calories * (choice.servings ?? 1))}\u00A0kcal`;
 
   async function addToDiary(): Promise<void> {
     if (await logMenuItem(item, choice)) navigateBack();
