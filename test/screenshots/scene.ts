@@ -11,6 +11,8 @@ export interface Scene {
   /** The wall-clock time on campus; `SCENE_TIME` by default. */
   time?: string;
   settings?: Partial<PreviewSettings>;
+  /** The scene holds back image requests, so the capture does not wait for them. */
+  hasStalledImages?: boolean;
   /** Launches the app with `page.goto`, reaches the state and waits for it. It must work on any campus's `content`. */
   open(page: Page, content: Content): Promise<void>;
 }

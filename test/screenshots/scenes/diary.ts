@@ -63,7 +63,9 @@ export default [
     name: 'diary-day-above-goal',
     async open(page, content) {
       await openDiary(page, '/diary', [...buildEntries(content), LONG_CUSTOM_ENTRY], [MACRONUTRIENT_GOAL]);
-      await page.getByText('Protein').waitFor();
+      await page
+        .getByRole('button', { name: LONG_CUSTOM_ENTRY.name })
+        .evaluate((row) => row.scrollIntoView({ block: 'nearest' }));
     },
   },
   createScene('diary-day-undo', '/diary', async (page) => {

@@ -121,6 +121,7 @@ const mapScenes: Scene[] = [
   })),
   {
     name: 'map-download-progress',
+    hasStalledImages: true,
     async open(page) {
       await openMap(page);
       await limitTiles(page, 40, 'stall');

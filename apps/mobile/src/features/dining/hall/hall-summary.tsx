@@ -14,6 +14,9 @@ import { HallActions } from './hall-actions';
 import { HoursRow } from './hours-row';
 import { PricesRow } from './prices-row';
 
+/** A longer name is set smaller, so that it does not push the menu off the screen. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 /** Everything above the menu. */
 export const HallSummary = memo(function HallSummary({ hallState }: { hallState: HallState }) {
   const { hall, status, today } = hallState;
@@ -23,7 +26,11 @@ export const HallSummary = memo(function HallSummary({ hallState }: { hallState:
     <View className="gap-2">
       <View className="pb-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="largeTitle" role="heading" className="shrink">
+          <Text
+            variant={hall.name.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'largeTitle'}
+            role="heading"
+            className="max-w-full"
+          >
             {hall.name}
           </Text>
           <View className="max-w-full flex-row flex-wrap items-center gap-x-2 py-1">
