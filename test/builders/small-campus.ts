@@ -24,7 +24,7 @@ export const LIBRARY = buildBuilding({
   ...toCoordinates([405, 300]),
   entrances: [{ ...toCoordinates([400, 300]), stepFree: true }],
 });
-export const GYM = buildBuilding({ id: 'gym', name: 'Old Gym', category: 'Athletics', ...toCoordinates([-5, 0]) });
+const GYM = buildBuilding({ id: 'gym', name: 'Old Gym', category: 'Athletics', ...toCoordinates([-5, 0]) });
 const LIBERAL_ARTS = buildBuilding({ id: 'arts', name: 'Liberal Arts', ...toCoordinates([200, -10]) });
 const BUILDINGS = [LIBERAL_ARTS, LIBRARY, GYM];
 

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS, SERVINGS_STEP } from '../data/diary/entry';
 import { MEAL_LABELS, MEALS } from '../data/diary/meals';
 import type { PortionChoice } from '../data/diary/portion-choice';
@@ -19,6 +19,7 @@ function ServingsStepper({ servings, onChange }: { servings: number; onChange: (
   function stepServings(step: number): void {
     playHaptic('select');
     onChange(servings + step);
+    AccessibilityInfo.announceForAccessibility(formatCount(servings + step, 'serving'));
   }
 
   return (
@@ -31,7 +32,7 @@ function ServingsStepper({ servings, onChange }: { servings: number; onChange: (
         disabled={servings <= MIN_SERVINGS}
         onPress={() => stepServings(-SERVINGS_STEP)}
       />
-      <Text weight="semibold" aria-live="polite" className="min-w-[96px] text-center">
+      <Text weight="semibold" className="min-w-[96px] text-center">
         {formatCount(servings, 'serving')}
       </Text>
       <IconButton

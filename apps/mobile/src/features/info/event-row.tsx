@@ -2,6 +2,7 @@ import type { CalendarEvent } from '@campus-helper/core/content/schema';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { View } from 'react-native';
 import { formatDate } from '../../format/dates';
+import { joinDetails } from '../../format/details';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -19,7 +20,7 @@ export function EventRow({ event, today, isNext, onAdd }: EventRowProps) {
   const isPast = isEventPast(event, today);
   const range = formatEventRange(event);
   const countdown = isNext ? formatCountdown(event, today) : null;
-  const details = [range, termLabel].filter(Boolean).join(' · ');
+  const details = joinDetails([range, termLabel]);
   const sentence = [title, range ?? formatDate(startDate, 'EEEE, MMMM d'), termLabel, countdown].filter(Boolean);
   const textColor = isPast ? 'textSecondary' : 'text';
 

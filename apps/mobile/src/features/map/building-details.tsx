@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { FavoriteButton } from '../../components/favorite-button';
 import { estimateWalkMinutes, formatWalkEstimate } from '../../data/location/walk-estimate';
 import { formatCount } from '../../format/numbers';
+import { joinDetails } from '../../format/details';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
@@ -28,7 +29,7 @@ function describeTarget({ building, hall }: MapTarget): string {
   const parts = hall
     ? ['Dining', building?.name ?? hall.area, hall.addressText]
     : [building?.abbrev, building?.category, building?.addressText];
-  return [...new Set(parts.filter(Boolean))].join(' · ');
+  return joinDetails([...new Set(parts)]);
 }
 
 function countStepFreeEntrances(building: Building | undefined): number {

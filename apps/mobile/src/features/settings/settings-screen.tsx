@@ -26,7 +26,7 @@ export function SettingsScreen() {
           <DiaryDataCard />
           <SectionLabel title="App" />
           <RowCard>
-            <ListRow icon={Info} title="About Campus Helper" onPress={() => router.push('/about')} />
+            <ListRow icon={Info} title="About Campus Helper" onPress={() => router.navigate('/about')} />
           </RowCard>
         </View>
       </ScrollBody>

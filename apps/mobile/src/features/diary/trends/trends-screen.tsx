@@ -34,7 +34,7 @@ function DayRow({ day, today }: { day: CalorieDay; today: string }) {
       role="button"
       aria-label={`${dateText}: ${describeDayCalories(day)}`}
       className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-3"
-      onPress={() => router.push({ pathname: '/diary', params: { date: day.date } })}
+      onPress={() => router.navigate({ pathname: '/diary', params: { date: day.date } })}
     >
       <Text weight="medium">{dateText}</Text>
       <Text variant="secondary" color="textSecondary" isTabular>

@@ -2,6 +2,7 @@ import type { Building } from '@campus-helper/core/content/schema';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatWalkEstimate } from '../../../data/location/walk-estimate';
+import { joinDetails } from '../../../format/details';
 import { CardSegment, type CardPosition } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
@@ -30,7 +31,7 @@ export const BuildingRow = memo(function BuildingRow({
           <Text weight="medium">{building.name}</Text>
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="secondary" color="textSecondary" className="shrink">
-              {[building.abbrev, building.category].filter(Boolean).join(' · ')}
+              {joinDetails([building.abbrev, building.category])}
             </Text>
             {walkMinutes !== null && (
               <Text variant="secondary" color="textSecondary">
