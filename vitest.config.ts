@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 // Vitest runs every *.test.ts file. Jest runs the *.test.tsx files, which need React Native's presets.
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which doubles the time on two.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
