@@ -125,6 +125,7 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import each icon from lucide-react-native/icons/NAME; the index adds 2.6 MB of bytecode.',
         },
+        { name: '@shopify/flash-list', message: 'Use VirtualList; a bare FlashList can crash when its data shrinks.' },
       ],
     },
   },

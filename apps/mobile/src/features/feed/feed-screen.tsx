@@ -1,5 +1,4 @@
 import type { Post } from '@campus-helper/core/api/feed';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { ContentPlaceholder } from '../../components/content-placeholder';
@@ -7,6 +6,7 @@ import { useContentSection } from '../../data/content/use-content';
 import { useFeed } from '../../data/feed/use-feed';
 import { Screen, useScrollProps } from '../../ui/screen';
 import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
+import { VirtualList, type VirtualListRef } from '../../ui/virtual-list';
 import { AccountFilter } from './account-filter';
 import { FeedHeader } from './feed-header';
 import { FeedPlaceholder, NoAccountPosts } from './feed-placeholders';
@@ -22,7 +22,7 @@ export function FeedScreen() {
   const accounts = useContentSection('feedAccounts');
   const state = useFeed({ isActive: useIsFocused() && !!accounts });
   const [selectedHandle, setSelectedHandle] = useState<string | null>(null);
-  const listRef = useRef<FlashListRef<Post>>(null);
+  const listRef = useRef<VirtualListRef<Post>>(null);
   useScrollToTop(listRef);
 
   const allPosts = state.feed?.posts ?? NO_POSTS;
@@ -43,7 +43,7 @@ export function FeedScreen() {
 
   return (
     <Screen>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={posts}
         renderItem={renderPost}

@@ -1,5 +1,4 @@
 import type { CalendarEvent, Campus, ContentMeta } from '@campus-helper/core/content/schema';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -16,6 +15,7 @@ import { useScrollProps } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
+import { VirtualList, type VirtualListRef } from '../../ui/virtual-list';
 import { EventRow } from './event-row';
 import { buildCalendarRows, isEventPast, listSchoolYearEvents, type CalendarRow } from './school-calendar';
 import { useAddToCalendar } from './use-add-to-calendar';
@@ -48,7 +48,7 @@ export function CalendarList({ events, meta, campus }: CalendarListProps) {
   const { refresh, isDownloading } = useContentRefresh();
   const addToCalendar = useAddToCalendar(campus.name);
   const [arePastEventsShown, setArePastEventsShown] = useState(false);
-  const listRef = useRef<FlashListRef<CalendarRow>>(null);
+  const listRef = useRef<VirtualListRef<CalendarRow>>(null);
   useScrollToTop(listRef);
 
   const { rows, nextEvent, pastCount } = useMemo(() => {
@@ -77,7 +77,7 @@ export function CalendarList({ events, meta, campus }: CalendarListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}

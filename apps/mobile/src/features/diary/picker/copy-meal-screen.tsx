@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { View } from 'react-native';
@@ -19,6 +18,7 @@ import { Icon } from '../../../ui/icon';
 import { Screen, useScrollProps } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { VirtualList } from '../../../ui/virtual-list';
 import { DiaryPlaceholder } from '../diary-placeholder';
 import { formatCalorieTotal, formatSource } from '../entry-text';
 import { ItemAllergenFlag } from '../item-allergen-flag';
@@ -106,7 +106,7 @@ export function CopyMealScreen({ choice }: { choice: PortionChoice }) {
       <NavigationBar
         title={<PickerTitle title="Copy a meal" subtitle={`To ${meal} · ${formatRelativeDate(date, today)}`} />}
       />
-      <FlashList
+      <VirtualList
         {...scrollProps}
         data={listEarlierMeals(entriesQuery.data ?? [], meal)}
         keyExtractor={(earlierMeal) => `${earlierMeal.date} ${earlierMeal.meal}`}

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -23,6 +22,7 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { ListSkeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { VirtualList, type VirtualListRef } from '../../../ui/virtual-list';
 import { PickerFoodRow } from './picker-food-row';
 import type { PickerRow, PickerTab } from './picker-rows';
 import { usePickerRows } from './use-picker-rows';
@@ -85,7 +85,7 @@ export const PickerList = memo(function PickerList({ history, query, date, meal,
   const openCopyMeal = () => router.navigate({ pathname: '/copy-meal', params: { date, meal } });
   const openCustomFood = () => router.navigate({ pathname: '/custom-food', params: { date, meal, name: query } });
 
-  const list = useRef<FlashListRef<PickerRow>>(null);
+  const list = useRef<VirtualListRef<PickerRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const header = (
@@ -104,7 +104,7 @@ export const PickerList = memo(function PickerList({ history, query, date, meal,
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...scrollProps}
       ref={list}
       data={rows ?? []}

@@ -1,5 +1,4 @@
 import { addDays, listDates } from '@campus-helper/core/time/iso-date';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
@@ -18,6 +17,7 @@ import { Screen, ScrollBody, useScrollProps } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { VirtualList } from '../../../ui/virtual-list';
 import type { CalorieDay } from '../calorie-days';
 import { DiaryPlaceholder } from '../diary-placeholder';
 import { describeDayCalories } from '../entry-text';
@@ -64,7 +64,7 @@ function TrendList({ data, dayCount, today }: { data: DiaryData; dayCount: numbe
     );
   }
   return (
-    <FlashList
+    <VirtualList
       {...scrollProps}
       data={loggedDays}
       keyExtractor={(day) => day.date}

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
 import { useScrollProps } from '../../../ui/screen';
 import { usePullToRefresh } from '../../../ui/use-pull-to-refresh';
+import { VirtualList, type VirtualListProps } from '../../../ui/virtual-list';
 import { useRefreshHours } from '../hours/use-refresh-hours';
 
 interface KeyedRow {
@@ -13,11 +12,11 @@ const getRowKey = (row: KeyedRow) => row.key;
 const getRowType = (row: KeyedRow) => row.type;
 
 /** The virtualized list of a dining screen. A pull checks for new hours and menus. */
-export function RowList<Row extends KeyedRow>(props: FlashListProps<Row> & { ref: Ref<FlashListRef<Row>> }) {
+export function RowList<Row extends KeyedRow>(props: VirtualListProps<Row>) {
   const refreshControl = usePullToRefresh(useRefreshHours());
   const scrollProps = useScrollProps();
   return (
-    <FlashList
+    <VirtualList
       keyExtractor={getRowKey}
       getItemType={getRowType}
       refreshControl={refreshControl}

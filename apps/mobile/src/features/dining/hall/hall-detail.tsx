@@ -1,10 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { HallFood } from '../../../data/content/content-repository';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
+import type { VirtualListRef } from '../../../ui/virtual-list';
 import { DietFilterSheet } from '../food/diet-filter-sheet';
 import { DietFilterSummary } from '../food/diet-filter-summary';
 import { FoodRow } from '../food/food-row';
@@ -34,7 +34,7 @@ export function HallDetail({ hallState, food }: { hallState: HallState; food: Ha
   const [jumpOriginKey, setJumpOriginKey] = useState<string | null>(null);
   const selection = useMenuSelection(hallState, food.menus);
   const { rows, hiddenCount } = useMenuRows({ food, selection, today, query });
-  const listRef = useRef<FlashListRef<SectionRow>>(null);
+  const listRef = useRef<VirtualListRef<SectionRow>>(null);
   const isSearching = query !== null;
   const hasItems = food.items.length > 0;
   const headings = rows.filter((row) => row.type === 'heading');

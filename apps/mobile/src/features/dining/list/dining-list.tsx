@@ -1,10 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAllowedPosition } from '../../../data/location/use-allowed-position';
 import { estimateWalkMinutes } from '../../../data/location/walk-estimate';
 import { ListSkeleton } from '../../../ui/skeleton';
+import type { VirtualListRef } from '../../../ui/virtual-list';
 import { DietFilterSheet } from '../food/diet-filter-sheet';
 import { FoodRow } from '../food/food-row';
 import { AllHiddenState, NoResultsState } from '../food/no-food-states';
@@ -27,7 +27,7 @@ export function DiningList({ hallStates }: { hallStates: HallState[] }) {
   const [isListLoaded, setIsListLoaded] = useState(false);
   const { rows, hiddenCount, isPending } = useDiningRows({ hallStates, scope, query, isListLoaded });
   const position = useAllowedPosition();
-  const listRef = useRef<FlashListRef<DiningRow>>(null);
+  const listRef = useRef<VirtualListRef<DiningRow>>(null);
   useScrollToTop(listRef);
   const openFilter = () => setIsFilterOpen(true);
 

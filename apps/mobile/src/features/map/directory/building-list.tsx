@@ -1,5 +1,4 @@
 import type { Building } from '@campus-helper/core/content/schema';
-import { FlashList } from '@shopify/flash-list';
 import BuildingIcon from 'lucide-react-native/icons/building';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { Chip, ChipRow } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
 import { SectionLabel } from '../../../ui/headers';
 import { useScrollProps } from '../../../ui/screen';
+import { VirtualList } from '../../../ui/virtual-list';
 import { BuildingRow } from './building-row';
 import type { DirectoryRow } from './directory-rows';
 import { useDirectory } from './use-directory';
@@ -64,7 +64,7 @@ export const BuildingList = memo(function BuildingList({ buildings, query, heade
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...useScrollProps()}
       // New results start at the top.
       key={query === '' ? 'directory' : 'matches'}
