@@ -5,6 +5,8 @@ import { launchApp } from '../../../../../test/app/test-phone';
 import { pressButton } from '../../../../../test/app/user-actions';
 import { buildContent, buildMenuItem } from '../../../../../test/builders/content';
 
+const HALL_URL = '/halls/commons';
+
 function openItem(overrides: Partial<MenuItem> = {}) {
   return launchApp({ content: buildContent({ menuItems: [buildMenuItem(overrides)] }), url: '/items/wrap' });
 }
@@ -70,7 +72,7 @@ describe('item detail', () => {
   });
 
   test('leads to the item’s hall', async () => {
-    await launchApp({ url: '/halls/commons' });
+    await launchApp({ url: HALL_URL });
     await pressButton(/^Chicken Wrap/);
 
     await pressButton(/^Always on the menu/);
@@ -79,7 +81,7 @@ describe('item detail', () => {
   });
 
   test('opens no second copy of the hall that it came from', async () => {
-    await launchApp({ url: '/halls/commons' });
+    await launchApp({ url: HALL_URL });
     await pressButton(/^Chicken Wrap/);
     await pressButton(/^Always on the menu/);
 
