@@ -78,6 +78,11 @@ describe.each(['ios', 'android'])('the Hermes bundle for %s', (platform) => {
     expect((await readExportedFile(platform, '.hbc')).includes(RELEASE_VARIABLES.EXPO_PUBLIC_API_URL)).toBe(true);
   });
 
+  test('contains the compiled styles', async () => {
+    // Only NativeWind's compiled rules name a color variable with its prefix.
+    expect((await readExportedFile(platform, '.hbc')).includes('--accentSurface')).toBe(true);
+  });
+
   test('contains the polyfill that nanoid needs', async () => {
     const { sources } = await readSourceMap(platform);
 
