@@ -1,6 +1,7 @@
 import type { WeatherSnapshot } from '@campus-helper/core/api/weather';
 import { View } from 'react-native';
 import { useClockValue } from '../../data/use-clock';
+import { joinSpokenParts } from '../../format/details';
 import { formatPercentage, formatTemperature, formatWind, MISSING_VALUE, type TempUnit } from './measurements';
 import { isDaylightAt } from './sky';
 import { SkyPanel, SkyText } from './sky-screen';
@@ -18,7 +19,7 @@ export function CurrentConditions({ snapshot, unit }: ConditionsProps) {
     <View
       accessible
       role="group"
-      aria-label={[`Currently ${temperature}${unit}`, snapshot.condition].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts([`Currently ${temperature}${unit}`, snapshot.condition])}
       className="-mt-2 px-1 pb-1"
     >
       <View className="flex-row flex-wrap items-center justify-between">

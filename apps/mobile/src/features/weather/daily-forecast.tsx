@@ -3,6 +3,7 @@ import { countDaysBetween } from '@campus-helper/core/time/iso-date';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../../format/dates';
+import { joinSpokenParts } from '../../format/details';
 import { describePrecipitation, formatPercentage, formatTemperature, type TempUnit } from './measurements';
 import { SKY_DIVIDER_COLOR, TEMPERATURE_TRACK_COLOR } from './sky-colors';
 import { SkyPanel, SkyText } from './sky-screen';
@@ -68,7 +69,7 @@ function DayRow({ day, today, unit, weekRange, isConditionUnderName }: DayRowPro
     </SkyText>
   ) : null;
   return (
-    <View accessible role="group" aria-label={sentence.filter(Boolean).join(', ')} className="py-1 pr-3.5">
+    <View accessible role="group" aria-label={joinSpokenParts(sentence)} className="py-1 pr-3.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
         <View className="grow">
           <SkyText variant="secondary" weight="semibold">

@@ -3,6 +3,7 @@ import { memo, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMinuteMs } from '../../data/use-clock';
 import { formatTime } from '../../format/dates';
+import { joinSpokenParts } from '../../format/details';
 import { listHourlyEntries } from './hourly-entries';
 import { describePrecipitation, formatPercentage, formatTemperature, type TempUnit } from './measurements';
 import type { SunEvent } from './sky';
@@ -26,7 +27,7 @@ function Column({ time, value, details = [], children }: ColumnProps) {
     <View
       accessible
       role="group"
-      aria-label={[time, value, ...details].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts([time, value, ...details])}
       className="min-w-[52px] items-center justify-between gap-1 px-1.5"
     >
       <SkyText variant="caption" weight="medium" color="secondary">

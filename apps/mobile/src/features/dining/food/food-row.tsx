@@ -10,6 +10,7 @@ import { useLogFood } from '../../../components/use-log-food';
 import { getAllergenWarning } from '../../../data/diet/diet-filter';
 import { useDietFilter } from '../../../data/diet/use-diet-filter';
 import { useFavoriteIds } from '../../../data/favorites/use-favorites';
+import { joinSpokenParts } from '../../../format/details';
 import { CardSegment, type CardPosition } from '../../../ui/card';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
@@ -41,7 +42,7 @@ export const FoodRow = memo(function FoodRow({ item, hallName, hallStatusKind, i
       <View className="flex-row items-center pr-2.5">
         <Touchable
           role="button"
-          aria-label={labelParts.filter(Boolean).join(', ')}
+          aria-label={joinSpokenParts(labelParts)}
           className="flex-1 py-3 pl-4 pr-2"
           onPress={openItem}
         >

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { joinSpokenParts } from '../../../format/details';
 import { Icon, type LucideIcon } from '../../../ui/icon';
 import { Touchable } from '../../../ui/touchable';
 import { ValueLine } from './value-line';
@@ -21,7 +22,7 @@ export function DisclosureRow({ icon, title, summaryLabel, summaryValues, childr
     <View>
       <Touchable
         role="button"
-        aria-label={[title, summaryLabel, ...summaryValues].filter(Boolean).join(', ')}
+        aria-label={joinSpokenParts([title, summaryLabel, ...summaryValues])}
         aria-expanded={isExpanded}
         className="min-h-12 flex-row items-center gap-3 px-4 py-3"
         onPress={() => setIsExpanded(!isExpanded)}

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useFavoriteIds } from '../../../data/favorites/use-favorites';
 import { formatWalkEstimate } from '../../../data/location/walk-estimate';
-import { joinDetails } from '../../../format/details';
+import { joinDetails, joinSpokenParts } from '../../../format/details';
 import { CardSegment, type CardPosition } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
@@ -51,7 +51,7 @@ export const HallRow = memo(function HallRow({ hallState, venueName, walkMinutes
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable
         role="button"
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={joinSpokenParts(labelParts)}
         className="gap-1 px-4 py-3"
         onPress={() => router.navigate({ pathname: '/halls/[hallId]', params: { hallId: hall.id } })}
       >
